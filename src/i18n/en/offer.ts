@@ -1,0 +1,20 @@
+export const offer = {
+  source: { A: 'Driver App A', B: 'Driver App B' },
+  currency: { JOD: 'JOD', SAR: 'SAR' },
+  money: '{{amount}} {{currency}}',
+  minutes_one: '{{count}} min',
+  minutes_other: '{{count}} min',
+  distance: '{{distance}} km',
+  notShown: 'Not shown',
+  outcome: { accepted: 'Accepted', rejected: 'Rejected', failed: 'Failed', pending: 'Confirming' },
+  reason: {
+    fare_below_min: 'Fare below your minimum',
+    fare_out_of_range: 'Fare outside your range',
+    pickup_too_far: 'Pickup too far',
+    app_disabled: 'App switched off',
+    paused: 'Paused',
+    no_licence: 'No access',
+    parse_error: 'Could not read the offer',
+    tap_failed: 'Accept not confirmed',
+  },
+};
