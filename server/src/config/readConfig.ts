@@ -33,6 +33,7 @@ function createSecretSchema<Secret>(
       return parseValue(value);
     } catch {
       context.addIssue(message);
+      // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- zod discards the value after addIssue
       return z.NEVER;
     }
   });
