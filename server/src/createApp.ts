@@ -4,7 +4,7 @@ import { MAX_BODY_BYTES } from './api/schemas.js';
 import type { Services } from './createServices.js';
 import { createHealthRouter } from './health/createHealthRouter.js';
 import { createRateLimiter } from './http/createRateLimiter.js';
-import { handleError, handleUnknownRoute } from './http/handleError.js';
+import { createErrorHandler, handleUnknownRoute } from './http/errorHandlers.js';
 import { createKeyRouter } from './keys/createKeyRouter.js';
 import { createLicenceRouter } from './licence/createLicenceRouter.js';
 import { createRequestLogger } from './logging/createRequestLogger.js';
@@ -37,6 +37,6 @@ export function createApp(config: AppConfig, services: Services): Express {
   app.use(createLicenceRouter(services));
   app.use(express.json({ limit: MAX_BODY_BYTES }));
   app.use(createTrialRouter(services), createKeyRouter(services), createPurchaseRouter(services));
-  app.use(handleUnknownRoute, handleError);
+  app.use(handleUnknownRoute, createErrorHandler(services.logger));
   return app;
 }

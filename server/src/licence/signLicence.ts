@@ -1,5 +1,5 @@
 import type { KeyObject } from 'node:crypto';
-import { SignJWT } from 'jose';
+import { CompactSign } from 'jose';
 import type { LicenceResponse } from '../api/schemas.js';
 import type { Licence } from './selectLicence.js';
 
@@ -15,9 +15,9 @@ export async function signLicence(
   { deviceId, licence, readAt }: LicenceSnapshot,
   signingKey: KeyObject,
 ): Promise<LicenceResponse> {
-  const token = await new SignJWT({ deviceId, ...licence })
+  const claims = { deviceId, ...licence, iat: readAt.getTime() / 1000 };
+  const token = await new CompactSign(Buffer.from(JSON.stringify(claims)))
     .setProtectedHeader({ alg: 'EdDSA' })
-    .setIssuedAt(readAt.getTime() / 1000)
     .sign(signingKey);
   return { token, ...licence };
 }

@@ -1,25 +1,23 @@
-import type { Request, RequestHandler, Response } from 'express';
+import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { pinoHttp } from 'pino-http';
 import { API_PATHS, appVersionSchema } from '../api/schemas.js';
-import { serializeError } from './serializeError.js';
 
 const KNOWN_PATHS = new Set<string>(Object.values(API_PATHS));
 
 /** Logs one line per request, without the client address, device ID, query string or body. */
 export function createRequestLogger(logger: Logger): RequestHandler {
-  return pinoHttp<Request, Response>({
-    logger,
-    wrapSerializers: false,
-    serializers: {
-      req: (request: Request) => ({
+  return (request, response, next) => {
+    const startMs = performance.now();
+    response.on('close', () => {
+      const fields = {
         method: request.method,
         path: KNOWN_PATHS.has(request.path) ? request.path : undefined,
         appVersion: appVersionSchema.safeParse(request.get('X-App-Version')).data,
-      }),
-      res: (response: Response) => ({ statusCode: response.statusCode }),
-      err: serializeError,
-    },
-    customLogLevel: (_request, response) => (response.statusCode >= 500 ? 'error' : 'info'),
-  });
+        status: response.headersSent ? response.statusCode : undefined,
+        durationMs: Math.round(performance.now() - startMs),
+      };
+      logger.info(fields, response.headersSent ? 'request completed' : 'request aborted');
+    });
+    next();
+  };
 }

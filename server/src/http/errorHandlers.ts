@@ -1,4 +1,5 @@
-import type { NextFunction, Request, Response } from 'express';
+import type { ErrorRequestHandler, Request, Response } from 'express';
+import type { Logger } from 'pino';
 import { MAX_BODY_BYTES, type ErrorResponse, type RefusalReason } from '../api/schemas.js';
 import { isDatabaseUnavailable } from '../database/databaseErrors.js';
 import {
@@ -50,25 +51,21 @@ function mapError(error: unknown): HttpFailure {
   return { status: 500, body: { error: 'internal_error', message: 'Unexpected server error' } };
 }
 
-export function handleError(
-  error: Error,
-  _request: Request,
-  response: Response,
-  next: NextFunction,
-): void {
-  if (response.headersSent) {
-    next(error);
-    return;
-  }
-  const { status, body } = mapError(error);
-  if (error instanceof RateLimitError) {
-    response.set('Retry-After', String(error.retryAfterSeconds));
-  }
-  if (status >= 500) {
-    // pino-http adds `response.err` to the request's log line.
-    response.err = error;
-  }
-  response.status(status).json(body);
+export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+  return (error: unknown, _request, response, next) => {
+    if (response.headersSent) {
+      next(error);
+      return;
+    }
+    const { status, body } = mapError(error);
+    if (error instanceof RateLimitError) {
+      response.set('Retry-After', String(error.retryAfterSeconds));
+    }
+    if (status >= 500) {
+      logger.error({ err: error }, 'request failed');
+    }
+    response.status(status).json(body);
+  };
 }
 
 export function handleUnknownRoute(_request: Request, response: Response<ErrorResponse>): void {
