@@ -32,7 +32,7 @@ export function runMaintenanceStatement(statement: SQL): Promise<{ rowCount: num
   );
 }
 
-async function hasDatabase(name: string): Promise<boolean> {
+export async function hasDatabase(name: string): Promise<boolean> {
   const result = await runMaintenanceStatement(
     sql`select from pg_database where datname = ${name}`,
   );
@@ -66,7 +66,9 @@ export async function createTemporaryDatabase(
     name,
     url: buildDatabaseUrl(name),
     drop: async () => {
-      await runMaintenanceStatement(sql`drop database ${sql.identifier(name)} with (force)`);
+      await runMaintenanceStatement(
+        sql`drop database if exists ${sql.identifier(name)} with (force)`,
+      );
     },
   };
 }
