@@ -6,10 +6,15 @@ export type Source = (typeof SOURCES)[number];
 
 export type Outcome = 'accepted' | 'rejected' | 'failed';
 
-export type RuleViolation = 'fare_below_min' | 'fare_out_of_range' | 'pickup_too_far';
+const RULE_VIOLATIONS = ['fare_below_min', 'fare_out_of_range', 'pickup_too_far'] as const;
+export type RuleViolation = (typeof RULE_VIOLATIONS)[number];
 export type RejectionReason = RuleViolation | 'app_disabled' | 'paused' | 'no_licence';
 export type FailureReason = 'parse_error' | 'tap_failed';
 export type Reason = RejectionReason | FailureReason;
+
+export function isRuleViolation(reason: Reason | null): reason is RuleViolation {
+  return RULE_VIOLATIONS.some(violation => violation === reason);
+}
 
 /** The values read from an offer card. A value that the card lacks is `null` or `''`. */
 export interface OfferFields {

@@ -1,0 +1,22 @@
+import { COUNTRIES } from '../country';
+import type { DecisionContext } from '../offer/evaluateOffer';
+import { isRuleComplete } from '../rule/Rule';
+import { isSourceEnabled } from '../settings/Settings';
+import type { ServiceState, Status } from './Status';
+
+export interface StatusInput extends DecisionContext {
+  serviceState: ServiceState;
+  hasUnreadableSource: boolean;
+}
+
+export function getStatus(input: StatusInput): Status {
+  const { serviceState, settings, rule, hasAccess, hasUnreadableSource } = input;
+  const { sources } = COUNTRIES[settings.country];
+  if (serviceState === 'off' || !settings.disclosureAccepted) return 'service_off';
+  if (serviceState === 'disconnected') return 'service_not_responding';
+  if (!settings.running) return 'paused';
+  if (!isRuleComplete(rule)) return 'fare_not_set';
+  if (!hasAccess) return 'no_access';
+  if (!sources.some(source => isSourceEnabled(settings, source))) return 'apps_off';
+  return hasUnreadableSource ? 'app_unreadable' : 'running';
+}
