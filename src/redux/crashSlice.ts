@@ -1,0 +1,31 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createCrashReport, type CrashReport } from '../domain/crash/createCrashReport';
+import type { AppThunk } from './AppStore';
+
+export interface CrashState {
+  /** The latest report. It leaves the phone only when the driver sends it to support. */
+  report: CrashReport | null;
+}
+
+const initialState: CrashState = { report: null };
+
+export const crashSlice = createSlice({
+  name: 'crash',
+  initialState,
+  reducers: {
+    setCrashReport: (_state, { payload }: PayloadAction<CrashReport>) => ({ report: payload }),
+    deleteCrashReport: () => initialState,
+  },
+});
+
+export const { deleteCrashReport } = crashSlice.actions;
+
+/** Resolves when the report is stored. */
+export function reportCrash(error: unknown): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { services, persistence }) => {
+    const report = createCrashReport(error, services.device.getAppVersion());
+    services.logger.warn(`Caught ${report.errorName} at ${report.frameLocations.join(', ')}`);
+    dispatch(crashSlice.actions.setCrashReport(report));
+    return persistence.flushWrites();
+  };
+}
