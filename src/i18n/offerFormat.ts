@@ -42,5 +42,6 @@ export function formatSource(
   source: Source,
   installedApps: readonly DriverApp[],
 ): string {
-  return installedApps.find(app => app.source === source)?.label ?? t(`offer.source.${source}`);
+  const label = installedApps.find(app => app.source === source)?.label ?? '';
+  return label === '' ? t(`offer.source.${source}`) : label;
 }

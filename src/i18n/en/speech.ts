@@ -1,1 +1,18 @@
-export const speech = {};
+export const speech = {
+  accepted: '{{fare}}. Ride accepted.',
+  pickupTime_one: '1 minute away.',
+  pickupTime_other: '{{count}} minutes away.',
+  pickup: 'From {{pickup}}.',
+  destination: 'To {{destination}}.',
+  sum: '{{whole}} and {{fraction}}',
+  dinars_one: '1 dinar',
+  dinars_other: '{{count}} dinars',
+  piastres_one: '1 piastre',
+  piastres_other: '{{count}} piastres',
+  fils_one: '1 fils',
+  fils_other: '{{count}} fils',
+  riyals_one: '1 riyal',
+  riyals_other: '{{count}} riyals',
+  halalas_one: '1 halala',
+  halalas_other: '{{count}} halalas',
+};

@@ -1,0 +1,90 @@
+import { hasSamePickup, isFrameOf } from '../../domain/offer/cardIdentity';
+import type { Source } from '../../domain/offer/Offer';
+import type { RecentOffer } from '../../domain/offer/RecentOffer';
+import type { OfferScreen } from '../../domain/parsing/ParsedScreen';
+import type { CancelTimeout } from '../../services/Clock';
+import type { PipelineContext } from '../PipelineContext';
+import type { RecentOffers } from './RecentOffers';
+
+/** An offer screen that is unreadable for a shorter time is a partial or teardown frame. */
+const PARSE_ERROR_DELAY_MS = 1000;
+
+export interface OfferFrame {
+  snapshotId: number;
+  screen: OfferScreen;
+  isReadable: boolean;
+}
+
+/** After a tap, a spinner's text can take an address's position, so the fare identifies the card. */
+function isSpinnerFrame({ screen, isReadable }: OfferFrame, offer: RecentOffer): boolean {
+  return offer.isTapped && !isReadable && screen.fields.fare === offer.card.fields.fare;
+}
+
+/** Follows one driver app's screen and tells which offer each frame shows. */
+export class ScreenTracker {
+  /** `null` while the app shows no offer screen. */
+  frame: OfferFrame | null = null;
+  /** `null` also while an unreadable frame has no record yet. */
+  offer: RecentOffer | null = null;
+  /** Set when the offer appears or its values change, but not by a repaint. */
+  needsDecision = false;
+  /** The offer being tapped. A card with its pickup is this offer, whatever its fare. */
+  tapTarget: RecentOffer | null = null;
+  private cancelParseErrorTimeout: CancelTimeout | null = null;
+
+  constructor(
+    readonly source: Source,
+    private readonly recentOffers: RecentOffers,
+    private readonly scheduleTimeout: PipelineContext['scheduleTimeout'],
+  ) {}
+
+  setFrame(frame: OfferFrame | null): void {
+    this.frame = frame;
+    const knownOffer = frame && this.findOffer(frame);
+    if (knownOffer) {
+      this.setOffer(knownOffer);
+      if (this.recentOffers.mergeFrame(knownOffer, frame.screen)) this.needsDecision = true;
+    } else {
+      this.setOffer(
+        frame?.isReadable ? this.recentOffers.addOffer(this.source, frame.screen) : null,
+      );
+    }
+
+    if (frame && !this.offer) {
+      this.cancelParseErrorTimeout ??= this.scheduleTimeout(
+        () => this.recordParseError(),
+        PARSE_ERROR_DELAY_MS,
+      );
+    } else {
+      this.cancelParseErrorTimeout?.();
+      this.cancelParseErrorTimeout = null;
+    }
+  }
+
+  private findOffer(frame: OfferFrame): RecentOffer | undefined {
+    const { screen } = frame;
+    const { tapTarget } = this;
+    if (tapTarget && screen.fields.pickup !== '' && hasSamePickup(screen, tapTarget.card)) {
+      return tapTarget;
+    }
+    const lastOffer = tapTarget ?? this.offer;
+    if (lastOffer && (isFrameOf(screen, lastOffer.card) || isSpinnerFrame(frame, lastOffer))) {
+      return lastOffer;
+    }
+    return this.recentOffers.findDuplicate(this.source, screen);
+  }
+
+  private setOffer(offer: RecentOffer | null): void {
+    if (offer === this.offer) return;
+    if (this.offer) this.recentOffers.setVisibility(this.offer, false);
+    if (offer) this.recentOffers.setVisibility(offer, true);
+    this.offer = offer;
+    this.needsDecision = offer !== null;
+  }
+
+  private recordParseError(): void {
+    this.cancelParseErrorTimeout = null;
+    if (!this.frame) return;
+    this.setOffer(this.recentOffers.addOffer(this.source, this.frame.screen, PARSE_ERROR_DELAY_MS));
+  }
+}

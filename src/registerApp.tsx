@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { AppRegistry } from 'react-native';
+import { name as appName } from '../app.json';
+import { App } from './App';
+import { startPipeline } from './pipeline/startPipeline';
+import { createAppStore } from './redux/createAppStore';
+import type { BuildConfig } from './services/BuildConfig';
+import type { Services } from './services/Services';
+
+/** Starts the pipeline at once. The UI mounts only if Android later starts the Activity. */
+export function registerApp(services: Services, config: BuildConfig): void {
+  const store = createAppStore(services, config);
+  startPipeline(store, services);
+
+  function Root(): ReactElement {
+    return <App store={store} services={services} />;
+  }
+  AppRegistry.registerComponent(appName, () => Root);
+}
