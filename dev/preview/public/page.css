@@ -1,0 +1,4 @@
+iframe {
+  width: 390px;
+  height: 844px;
+}
