@@ -1,1 +1,3 @@
-export const status = {};
+export const status = {
+  power: { pause: 'Pause', resume: 'Resume' },
+};

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../hooks/useTheme';
+import { borderWidths } from '../theme';
+
+export function Divider(): ReactElement {
+  const { colors } = useTheme();
+  return <View style={{ height: borderWidths.regular, backgroundColor: colors.outline }} />;
+}
