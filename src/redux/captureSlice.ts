@@ -31,6 +31,9 @@ export const captureSlice = createSlice({
     setCaptureStatus: (state, { payload }: PayloadAction<CaptureStatus>) => {
       state.status = payload;
     },
+    dismissCaptureResult: state => {
+      if (!isCaptureActive(state.status)) state.status = 'idle';
+    },
     setCaptures: (state, { payload }: PayloadAction<Capture[]>) => {
       state.loadState = 'loaded';
       state.captures = [...payload].sort((left, right) =>
@@ -43,7 +46,7 @@ export const captureSlice = createSlice({
   },
 });
 
-export const { setCaptureStatus } = captureSlice.actions;
+export const { setCaptureStatus, dismissCaptureResult } = captureSlice.actions;
 
 export function isCaptureActive(status: CaptureStatus): boolean {
   return status === 'armed' || status === 'triggered';
@@ -79,6 +82,7 @@ export function saveCapture(source: Source, nodeTreeJson: string): AppThunk<Prom
 export function deleteCapture(captureId: string): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
     await services.captureStorage.deleteCapture(captureId);
+    dispatch(dismissCaptureResult());
     await dispatch(loadCaptures());
   };
 }

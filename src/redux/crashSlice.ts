@@ -22,10 +22,12 @@ export const { deleteCrashReport } = crashSlice.actions;
 
 /** Resolves when the report is stored. */
 export function reportCrash(error: unknown): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { services, persistence }) => {
+  return async (dispatch, _getState, { services, persistence }) => {
     const report = createCrashReport(error, services.device.getAppVersion());
     services.logger.warn(`Caught ${report.errorName} at ${report.frameLocations.join(', ')}`);
+    // A read that finished later would replace this report with the stored one.
+    await persistence.waitUntilRead('crash');
     dispatch(crashSlice.actions.setCrashReport(report));
-    return persistence.flushWrites();
+    await persistence.flushWrites();
   };
 }

@@ -1,3 +1,17 @@
 import type { ScreenState } from '../ScreenState';
+import { pressInSettings } from './settings';
 
-export const disclosureStates: ScreenState[] = [];
+const consentRequest: ScreenState = {
+  driver: { settings: { onboardingCompleted: false, disclosureAccepted: false } },
+  arrange: ({ services }) => services.accessibility.setState('off'),
+};
+
+export const disclosureStates: ScreenState[] = [
+  consentRequest,
+  { ...consentRequest, name: 'full', windowHeight: 1550 },
+  {
+    name: 'read-only',
+    driver: {},
+    act: context => pressInSettings(context, 'onboarding.disclosure.title'),
+  },
+];

@@ -1,3 +1,12 @@
 import type { ScreenState } from '../ScreenState';
+import { pressInSettings } from './settings';
 
-export const privacyStates: ScreenState[] = [];
+const privacy: ScreenState = {
+  driver: {},
+  act: context => pressInSettings(context, 'settings.privacy.title'),
+};
+
+export const privacyStates: ScreenState[] = [
+  privacy,
+  { ...privacy, name: 'full', windowHeight: 1400 },
+];

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../../components/showToast';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useServices } from '../../hooks/useServices';
+import type { SystemScreen } from '../../services/PermissionService';
+
+/** Until the driver has agreed, a request for the accessibility settings opens the disclosure. */
+export function useOpenSystemScreen(): (systemScreen: SystemScreen) => void {
+  const { t } = useTranslation();
+  const { permissions } = useServices();
+  const navigation = useAppNavigation();
+  const store = useAppStore();
+  return systemScreen => {
+    if (systemScreen === 'accessibility' && !store.getState().settings.disclosureAccepted) {
+      navigation.navigate('Disclosure');
+      return;
+    }
+    permissions
+      .openSystemScreen(systemScreen)
+      .catch(() => showToast('error', t('onboarding.setup.openFailed')));
+  };
+}
