@@ -5,6 +5,7 @@ import { waitUntil } from '../redux/observeStore';
 import { REQUIRED_KEYS } from '../redux/persistence/persistConfigs';
 import type { Services } from '../services/Services';
 import { startCapture } from './capture/startCapture';
+import { startLicenceTasks } from './licence/startLicenceTasks';
 import { startNotificationActions } from './notifications/startNotificationActions';
 import { startNotificationLabels } from './notifications/startNotificationLabels';
 import { startStatusNotification } from './notifications/startStatusNotification';
@@ -12,6 +13,7 @@ import { startUnreadableAlert } from './notifications/startUnreadableAlert';
 import { startOfferProcessing } from './offers/startOfferProcessing';
 import { createPipelineContext, type PipelineContext } from './PipelineContext';
 import { startDeviceMonitor } from './startDeviceMonitor';
+import { startReadRetries } from './startReadRetries';
 import { startStorageMaintenance } from './startStorageMaintenance';
 import { startTimeUpdates } from './startTimeUpdates';
 
@@ -24,6 +26,7 @@ function isStoredStateLoaded({ storage: { loadStates } }: RootState): boolean {
 
 async function startTasks(context: PipelineContext): Promise<void> {
   const { store } = context;
+  startReadRetries(context);
   await waitUntil(store, isStoredStateLoaded);
   try {
     store.dispatch(verifyStoredLicence());
@@ -37,6 +40,7 @@ async function startTasks(context: PipelineContext): Promise<void> {
     startDeviceMonitor(context);
     startStorageMaintenance(context);
     startStatusNotification(context);
+    context.catchErrors(startLicenceTasks)(context);
     await store.dispatch(refreshDevice());
   } finally {
     store.dispatch(updateDevice({ isReady: true }));

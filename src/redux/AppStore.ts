@@ -1,4 +1,5 @@
 import type { Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type { LicenceApi } from '../api/createLicenceApi';
 import type { Rule } from '../domain/rule/Rule';
 import type { Settings } from '../domain/settings/Settings';
 import type { BuildConfig } from '../services/BuildConfig';
@@ -10,6 +11,7 @@ import type { HistoryState } from './historySlice';
 import type { LicenceState } from './licenceSlice';
 import type { Persistence } from './persistence/Persistence';
 import type { PipelineState } from './pipelineSlice';
+import type { PurchaseState } from './purchaseSlice';
 import type { StorageState } from './storageSlice';
 
 export interface RootState {
@@ -21,12 +23,14 @@ export interface RootState {
   history: HistoryState;
   capture: CaptureState;
   device: DeviceState;
+  purchase: PurchaseState;
   storage: StorageState;
 }
 
 export interface ThunkDependencies {
   services: Services;
   config: BuildConfig;
+  api: LicenceApi;
   persistence: Persistence;
 }
 

@@ -1,5 +1,6 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST, REHYDRATE } from 'redux-persist';
+import { createLicenceApi } from '../api/createLicenceApi';
 import type { BuildConfig } from '../services/BuildConfig';
 import type { Services } from '../services/Services';
 import type { AppStore, ThunkDependencies } from './AppStore';
@@ -10,6 +11,7 @@ import { reduceHistory } from './historySlice';
 import { licenceSlice } from './licenceSlice';
 import { Persistence } from './persistence/Persistence';
 import { pipelineSlice } from './pipelineSlice';
+import { purchaseSlice } from './purchaseSlice';
 import { ruleSlice } from './ruleSlice';
 import { settingsSlice } from './settingsSlice';
 import { storageSlice } from './storageSlice';
@@ -20,7 +22,8 @@ const DEVELOPMENT_CHECK_OPTIONS = { ignoredPaths: ['history'], warnAfter: Infini
 /** Creates the store and starts loading its stored state. */
 export function createAppStore(services: Services, config: BuildConfig): AppStore {
   const persistence = new Persistence(services);
-  const dependencies: ThunkDependencies = { services, config, persistence };
+  const api = createLicenceApi(services, config.serverUrl);
+  const dependencies: ThunkDependencies = { services, config, api, persistence };
 
   const reducer = combineReducers({
     settings: persistence.wrapReducer('settings', settingsSlice.reducer),
@@ -31,6 +34,7 @@ export function createAppStore(services: Services, config: BuildConfig): AppStor
     history: persistence.wrapReducer('history', reduceHistory),
     capture: captureSlice.reducer,
     device: deviceSlice.reducer,
+    purchase: purchaseSlice.reducer,
     storage: storageSlice.reducer,
   });
 

@@ -6,6 +6,7 @@ import {
 } from '../domain/licence/licenceClock';
 import { verifyLicenceToken, type LicenceClaims } from '../domain/licence/verifyLicenceToken';
 import { SECOND_MS, toIsoString, type ClockReading } from '../domain/time';
+import type { Purchase } from '../services/BillingService';
 import type { AppThunk } from './AppStore';
 import { updateTime } from './sharedActions';
 
@@ -19,6 +20,11 @@ export interface LicenceState {
   clock: LicenceClock | null;
   /** What the store last said of the subscription. */
   isAutoRenewing: boolean;
+  /** The last purchase that the server accepted from this phone. */
+  acceptedPurchaseToken: string | null;
+  hasUsedTrial: boolean;
+  /** Identifies the last expiry notice, so that a restart does not repeat it. */
+  lastNoticeId: string | null;
 }
 
 interface VerifiedAnswer {
@@ -33,6 +39,9 @@ const initialState: LicenceState = {
   lastCheckedAt: null,
   clock: null,
   isAutoRenewing: true,
+  acceptedPurchaseToken: null,
+  hasUsedTrial: false,
+  lastNoticeId: null,
 };
 
 export const licenceSlice = createSlice({
@@ -50,6 +59,7 @@ export const licenceSlice = createSlice({
         state.token = token;
         state.claims = claims;
       }
+      if (claims.kind === 'trial') state.hasUsedTrial = true;
       // A replayed answer must not turn the licence clock back.
       if (serverTime > lastServerTime) {
         state.lastCheckedAt = toIsoString(serverTime);
@@ -62,6 +72,16 @@ export const licenceSlice = createSlice({
     setAutoRenewing: (state, { payload }: PayloadAction<boolean>) => {
       state.isAutoRenewing = payload;
     },
+    acceptPurchase: (state, { payload }: PayloadAction<Purchase>) => {
+      state.acceptedPurchaseToken = payload.purchaseToken;
+      state.isAutoRenewing = payload.isAutoRenewing;
+    },
+    markTrialUsed: state => {
+      state.hasUsedTrial = true;
+    },
+    setLastNoticeId: (state, { payload }: PayloadAction<string | null>) => {
+      state.lastNoticeId = payload;
+    },
   },
   extraReducers: builder => {
     builder.addCase(updateTime, (state, { payload: reading }) => {
@@ -70,15 +90,16 @@ export const licenceSlice = createSlice({
   },
 });
 
-export const { setAutoRenewing } = licenceSlice.actions;
+export const { acceptPurchase, markTrialUsed, setAutoRenewing, setLastNoticeId } =
+  licenceSlice.actions;
 
 function verifyToken(token: string): AppThunk<LicenceClaims | null> {
   return (_dispatch, _getState, { services, config }) =>
     verifyLicenceToken(token, config.licencePublicKey, services.device.getDeviceId());
 }
 
-/** Applies a token from the server. Returns its claims, or `null` if it fails verification. */
-export function applyLicenceToken(token: string): AppThunk<LicenceClaims | null> {
+/** Applies a token from the server. Returns whether it passed verification. */
+export function applyLicenceToken(token: string): AppThunk<boolean> {
   return (dispatch, _getState, { services }) => {
     const claims = dispatch(verifyToken(token));
     if (claims) {
@@ -86,7 +107,7 @@ export function applyLicenceToken(token: string): AppThunk<LicenceClaims | null>
         licenceSlice.actions.applyAnswer({ token, claims, reading: services.clock.readTime() }),
       );
     }
-    return claims;
+    return claims !== null;
   };
 }
 

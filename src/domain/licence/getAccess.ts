@@ -6,21 +6,34 @@ export const GRACE_PERIOD_MS = DAY_MS;
 
 export type AccessState = 'none' | 'active' | 'ending_soon' | 'grace' | 'expired' | 'revoked';
 
-export interface Access {
-  state: AccessState;
-  kind: LicenceClaims['kind'];
+export type GrantKind = Exclude<LicenceClaims['kind'], 'none'>;
+
+/** The access that a current or past licence gives. */
+export interface LicensedAccess {
+  state: Exclude<AccessState, 'none'>;
+  kind: GrantKind;
   /** Whether offers may be accepted. */
   isGranted: boolean;
-  expiresAt: string | null;
-  /** Until `expiresAt`; negative after it, and 0 without a licence. */
+  expiresAt: string;
+  /** Until `expiresAt`, and negative after it. */
   remainingMs: number;
 }
+
+const NO_ACCESS = {
+  state: 'none',
+  kind: 'none',
+  isGranted: false,
+  expiresAt: null,
+  remainingMs: 0,
+} as const;
+
+export type Access = LicensedAccess | typeof NO_ACCESS;
 
 function getState(
   claims: LicenceClaims,
   remainingMs: number,
   isAutoRenewing: boolean,
-): AccessState {
+): LicensedAccess['state'] {
   if (claims.state !== 'active') return claims.state;
   if (remainingMs <= -GRACE_PERIOD_MS) return 'expired';
   if (remainingMs <= 0) return 'grace';
@@ -34,9 +47,7 @@ export function getAccess(
   licenceTime: number,
   isAutoRenewing: boolean,
 ): Access {
-  if (!claims?.expiresAt || claims.kind === 'none') {
-    return { state: 'none', kind: 'none', isGranted: false, expiresAt: null, remainingMs: 0 };
-  }
+  if (!claims?.expiresAt || claims.kind === 'none') return NO_ACCESS;
   const remainingMs = Date.parse(claims.expiresAt) - licenceTime;
   const state = getState(claims, remainingMs, isAutoRenewing);
   const isGranted = state !== 'expired' && state !== 'revoked';

@@ -4,32 +4,39 @@ import type { ClockReading } from '../time';
 export interface LicenceClock {
   /** The server's time minus the phone's, at the last server answer. */
   serverOffsetMs: number;
-  /** The licence time at the last checkpoint, and `ClockReading.elapsedTime` at that instant. */
+  /** The licence time at the last checkpoint, and the phone's clocks at that instant. */
   checkpointTime: number;
-  checkpointElapsedTime: number;
+  checkpointReading: ClockReading;
 }
 
 export function createLicenceClock(serverTime: number, reading: ClockReading): LicenceClock {
   return {
     serverOffsetMs: serverTime - reading.wallTime,
     checkpointTime: serverTime,
-    checkpointElapsedTime: reading.elapsedTime,
+    checkpointReading: reading,
   };
 }
 
-export function getLicenceTime(
-  clock: LicenceClock,
-  { wallTime, elapsedTime }: ClockReading,
-): number {
-  const hasRebooted = elapsedTime < clock.checkpointElapsedTime;
-  const sinceCheckpointMs = hasRebooted ? elapsedTime : elapsedTime - clock.checkpointElapsedTime;
-  return Math.max(wallTime + clock.serverOffsetMs, clock.checkpointTime + sinceCheckpointMs);
+function getDurationMs(start: ClockReading, end: ClockReading): number {
+  const hasRebooted = end.elapsedTime < start.elapsedTime;
+  // Only the wall time advances while the phone is switched off.
+  return hasRebooted
+    ? Math.max(end.elapsedTime, end.wallTime - start.wallTime)
+    : end.elapsedTime - start.elapsedTime;
+}
+
+export function getLicenceTime(clock: LicenceClock, reading: ClockReading): number {
+  const sinceCheckpointMs = getDurationMs(clock.checkpointReading, reading);
+  return Math.max(
+    reading.wallTime + clock.serverOffsetMs,
+    clock.checkpointTime + sinceCheckpointMs,
+  );
 }
 
 export function advanceLicenceClock(clock: LicenceClock, reading: ClockReading): LicenceClock {
   return {
     serverOffsetMs: clock.serverOffsetMs,
     checkpointTime: getLicenceTime(clock, reading),
-    checkpointElapsedTime: reading.elapsedTime,
+    checkpointReading: reading,
   };
 }

@@ -1,1 +1,194 @@
-export const access = {};
+export const access = {
+  title: { withoutAccess: 'Get access', withAccess: 'Your access' },
+  subtitle: {
+    trialAvailable: 'Try a full shift before you pay.',
+    withoutAccess: 'Get back to accepting good rides.',
+    withAccess: 'Laqta can accept offers that match your rules.',
+    endingSoon: 'Renew in time, so that you miss no good ride.',
+  },
+  state: {
+    none: 'No access yet',
+    active: 'Active',
+    ending_soon: 'Ending soon',
+    grace: 'Extra time',
+    expired: 'Ended',
+    revoked: 'Stopped',
+  },
+  kind: { trial: 'Free day', key: 'Licence key', subscription: 'Subscription' },
+  renewsIn: 'Renews in {{duration}}',
+  period: { ends: 'Ends', renews: 'Renews', ended: 'Ended' },
+  grace: {
+    title: 'Could not check your access',
+    message: 'Laqta keeps accepting until it reaches the server, or until {{time}} at the latest.',
+  },
+  expired: {
+    trial: 'Your free day has ended',
+    key: 'Your key has ended',
+    subscription: 'Your subscription has ended',
+    message: 'It ended on {{time}}. Offers are still recorded, but none is accepted.',
+  },
+  revoked: {
+    title: 'Your access was stopped',
+    message: 'It was cancelled or moved to another phone. No offers are accepted here.',
+  },
+  trialOffer: {
+    title: 'One free day',
+    message: '24 hours. Just your phone number.',
+    usedTitle: 'Free day used',
+    usedMessage: 'There is one for each phone and number',
+  },
+  plans: {
+    title: 'Choose a plan',
+    titleAfterTrial: 'Or subscribe',
+    monthly: 'Monthly',
+    quarterly: 'Every 3 months',
+    renewsMonthly: 'Renews every month',
+    monthlyPrice: '{{amount}} {{currency}} a month',
+    saving: 'Save {{percent}}%',
+    subscribe: 'Subscribe',
+    purchasing: 'Waiting for Google Play…',
+    terms: 'Renews until you cancel in Google Play.',
+    startsToday: 'A subscription starts today. Time that you have left is not added to it.',
+    loading: 'Loading prices',
+    error: { title: 'Could not load the prices', message: 'Check your internet and try again.' },
+    unavailable: {
+      title: 'Google Play is not available',
+      message: 'To subscribe, this phone needs Google Play, signed in to your account.',
+    },
+  },
+  purchase: {
+    pending: {
+      title: 'Waiting for payment',
+      message: 'Finish paying as Google Play asked. Your access starts once the payment arrives.',
+    },
+    confirming: {
+      title: 'Confirming your payment',
+      message: 'Do not pay again. Laqta keeps trying, even if you leave this screen.',
+    },
+    refused: {
+      title: 'Could not confirm your payment',
+      message: 'Google Play refunds an unconfirmed payment after three days.',
+    },
+    owned: {
+      title: 'You already have a subscription',
+      message: 'Restore it to use it on this phone. It then stops on any other phone.',
+    },
+    cancelled: { title: 'Purchase cancelled', message: 'You were not charged.' },
+    store_error: {
+      title: 'Google Play had a problem',
+      message: 'Check your internet and try again.',
+    },
+    nothing_to_restore: {
+      title: 'No subscription to restore',
+      message: 'Check that Google Play is signed in to the account that you paid with.',
+    },
+    restore: 'Restore',
+    restoring: 'Restoring…',
+    manage: 'Manage subscription',
+    manageHint: 'Payment and renewal, in Google Play',
+    manageFailed: 'Could not open Google Play',
+  },
+  action: {
+    checkAgain: 'Check again',
+    checking: 'Checking…',
+    notNow: 'Not now',
+    seePlans: 'See plans',
+    support: 'Message support',
+  },
+  unchanged: 'No change yet',
+  link: { key: 'I have a key', keyHint: 'Activate a licence key', help: 'Need help?' },
+  failure: {
+    unreachable: {
+      title: 'Could not reach the server, try again',
+      message: 'Check that your mobile data or Wi-Fi is working.',
+    },
+    rate_limited: { title: 'Too many tries', message: 'Wait a minute, then try again.' },
+  },
+  trial: {
+    heading: 'Try Laqta for 24 hours',
+    message: 'No card and no payment. The time starts at once, so begin just before a shift.',
+    label: 'Mobile number',
+    placeholder: { JO: '07X XXX XXXX', SA: '05X XXX XXXX' },
+    hint: 'A Jordanian or Saudi number',
+    note: 'We keep your number only to give one free day to each number and phone.',
+    submit: 'Start free day',
+    sending: 'Starting…',
+    error: {
+      empty: 'Enter your mobile number.',
+      invalid_characters: 'Use digits only.',
+      unsupported_country: 'Only Jordanian and Saudi numbers work.',
+      not_mobile: 'A mobile number starts with 077, 078 or 079 in Jordan, or 05 in Saudi Arabia.',
+      too_short: 'This number is too short. Check for a missing digit.',
+      too_long: 'This number is too long. Check for an extra digit.',
+    },
+    refusal: {
+      invalid_number: {
+        title: 'This number was not accepted',
+        message: 'Check it, or try another Jordanian or Saudi mobile number.',
+      },
+      number_used: {
+        title: 'This number has had its free day',
+        message: 'There is one for each number. Subscribe to keep using Laqta.',
+      },
+      device_used: {
+        title: 'This phone has had its free day',
+        message: 'There is one for each phone. Subscribe to keep using Laqta.',
+      },
+      expired: { title: 'Your free day is over', message: 'Subscribe to keep using Laqta.' },
+    },
+  },
+  key: {
+    heading: 'Enter your key',
+    message: 'It has 16 letters and digits. The dashes are added for you.',
+    label: 'Key',
+    placeholder: 'XXXX-XXXX-XXXX-XXXX',
+    progress: '{{characterCount}} of {{keyLength}}',
+    paste: 'Paste',
+    clipboardEmpty: 'Copy your key first, then tap Paste',
+    note: 'A key works on one phone. Its days are added after your free day or earlier key.',
+    submit: 'Activate key',
+    sending: 'Activating…',
+    error: {
+      empty: 'Enter your key.',
+      invalid_characters: 'A key has only digits and English letters, and never the letter U.',
+      too_short: 'This key is too short. A key has 16 letters and digits.',
+      too_long: 'This key is too long. A key has 16 letters and digits.',
+    },
+    refusal: {
+      unknown: { title: 'Key not found', message: 'Check each letter and digit, then try again.' },
+      used_elsewhere: {
+        title: 'This key is in use on another phone',
+        message: 'If you changed your phone, support can move the key for you.',
+      },
+      revoked: {
+        title: 'This key was cancelled',
+        message: 'If you think this is a mistake, message support.',
+      },
+      expired: { title: 'This key has ended', message: 'Enter another key, or subscribe.' },
+    },
+  },
+  success: {
+    title: {
+      trial: 'Your free day has started',
+      key: 'Your key is active',
+      subscription: 'You are subscribed',
+    },
+    fareMissing: 'One step left: set the fare that you want to accept.',
+    setFare: 'Set your fare',
+    openHome: 'Go to Home',
+  },
+  notice: {
+    last_day: {
+      title: 'Your access ends within a day',
+      body: 'Accepting stops on {{date}} at {{time}}. Tap to renew.',
+    },
+    last_hour: {
+      title: 'Your access ends at {{time}}',
+      body: 'Tap to renew, so that Laqta keeps accepting offers.',
+    },
+    stopped: {
+      title: 'Laqta stopped accepting offers',
+      body: 'This phone no longer has access. Accept offers yourself, or tap to renew.',
+    },
+  },
+};
