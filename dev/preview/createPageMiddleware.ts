@@ -22,6 +22,7 @@ export function createPageMiddleware(getStatus: () => object): Middleware {
     '/phone.html': createFileRoute('phone.html', 'text/html'),
     '/fonts.css': createFileRoute('fonts.css', 'text/css'),
     '/page.css': createFileRoute('page.css', 'text/css'),
+    '/controls.css': createFileRoute('controls.css', 'text/css'),
     '/panel.css': createFileRoute('panel.css', 'text/css'),
     '/status.json': {
       contentType: 'application/json',

@@ -1,31 +1,22 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
+import { AppScreen } from '../preview/AppScreen';
 import type { UserAction } from './bridge';
 
-/** Navigators keep inactive screens mounted, and hide them from accessibility. */
-const ACTIVE_SELECTOR = ':visible:not([aria-hidden="true"] *)';
-
-function locateTarget(page: Page, target: string, tagSelector = '*'): Locator {
-  return page
-    .getByTestId(target)
-    .or(page.getByLabel(target, { exact: true }))
-    .or(page.getByText(target, { exact: true }))
-    .and(page.locator(tagSelector + ACTIVE_SELECTOR))
-    .last();
-}
-
 export function performUserAction(page: Page, action: UserAction): Promise<void> {
+  const screen = new AppScreen(page);
   switch (action.type) {
     case 'press':
-      return locateTarget(page, action.target).click();
+      return screen.press(action.target);
     case 'typeText':
-      return locateTarget(page, action.target, ':is(input, textarea)').fill(action.text);
+      return screen.typeText(action.target, action.text);
     case 'pressKey':
       return page.keyboard.press(action.key);
     case 'scrollTo':
-      return locateTarget(page, action.target).evaluate(element =>
-        element.scrollIntoView({ block: 'center' }),
-      );
+      return screen
+        .locate(action.target)
+        .last()
+        .evaluate(element => element.scrollIntoView({ block: 'center' }));
     case 'waitFor':
-      return locateTarget(page, action.target).waitFor();
+      return screen.locate(action.target).last().waitFor();
   }
 }

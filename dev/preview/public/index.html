@@ -7,6 +7,7 @@
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="/fonts.css" />
     <link rel="stylesheet" href="/page.css" />
+    <link rel="stylesheet" href="/controls.css" />
     <link rel="stylesheet" href="/panel.css" />
   </head>
   <body>
