@@ -1,3 +1,6 @@
+// A zone other than UTC shows any confusion between local days and UTC days.
+process.env.TZ = 'Asia/Amman';
+
 const UNTRANSPILED_PACKAGES = [
   '@?react-native[^/]*',
   '@react-navigation',

@@ -7,9 +7,15 @@ export function isAddressLabel({ wording }: Phrase): boolean {
   return wording.kind === 'pickup_label' || wording.kind === 'destination_label';
 }
 
+function isButton({ screenText }: Phrase): boolean {
+  return screenText.treeNode.node.className === 'android.widget.Button';
+}
+
 /** Descriptions count only where no text is displayed, because most of them describe an icon. */
 export function listFreeTexts(phrases: Phrase[]): Phrase[] {
-  const freeTexts = phrases.filter(({ wording }) => wording.kind === 'free_text');
+  const freeTexts = phrases.filter(
+    phrase => phrase.wording.kind === 'free_text' && !isButton(phrase),
+  );
   const displayedTexts = freeTexts.filter(({ screenText }) => !screenText.isDescription);
   return displayedTexts.length > 0 ? displayedTexts : freeTexts;
 }

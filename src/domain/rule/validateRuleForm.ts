@@ -44,8 +44,7 @@ function findFareError(text: string, currency: Currency): FareError | null {
   const fare = parseDecimal(text.replace(/^-/, ''));
   const decimals = /[.,](\d*)$/.exec(text)?.[1] ?? '';
   if (text === '') return 'required';
-  if (AMBIGUOUS_COMMA.test(text)) return 'ambiguous_comma';
-  if (Number.isNaN(fare)) return 'not_a_number';
+  if (Number.isNaN(fare)) return AMBIGUOUS_COMMA.test(text) ? 'ambiguous_comma' : 'not_a_number';
   if (fare === 0 || text.startsWith('-')) return 'not_positive';
   if (decimals.length > decimalCount) return 'too_many_decimals';
   return fare > fareLimit ? 'above_limit' : null;

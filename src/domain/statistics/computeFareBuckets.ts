@@ -2,7 +2,6 @@ import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { eachHourOfInterval } from 'date-fns/eachHourOfInterval';
 import type { Currency } from '../money';
 import type { Offer } from '../offer/Offer';
-import { toIsoString } from '../time';
 import { summarizeFares } from './computeStatistics';
 import { getPeriodEnd, getPeriodStart, type Period } from './period';
 
@@ -23,21 +22,23 @@ export function computeFareBuckets(
   period: Period,
   time: number,
 ): FareBucket[] {
-  const endTime = getPeriodEnd(time);
-  const interval = { start: getPeriodStart(period, time), end: endTime - 1 };
+  const interval = { start: getPeriodStart(period, time), end: getPeriodEnd(time) - 1 };
   const starts = period === 'today' ? eachHourOfInterval(interval) : eachDayOfInterval(interval);
-  const acceptedOffers = offers.filter(({ outcome }) => outcome === 'accepted');
+  const groups = starts.map(start => ({ startTime: start.getTime(), offers: [] as Offer[] }));
 
-  return starts.map((startDate, index) => {
-    const start = startDate.toISOString();
-    const end = starts[index + 1]?.toISOString() ?? toIsoString(endTime);
-    const bucketOffers = acceptedOffers.filter(
-      ({ receivedAt }) => receivedAt >= start && receivedAt < end,
-    );
-    return {
-      startTime: startDate.getTime(),
-      totalFare: summarizeFares(bucketOffers, currency).totalFare,
-      acceptedCount: bucketOffers.length,
-    };
-  });
+  // Offers are nearly in time order, so each search starts at the previous offer's group.
+  let index = 0;
+  for (const offer of offers) {
+    if (offer.outcome !== 'accepted') continue;
+    const receivedTime = Date.parse(offer.receivedAt);
+    while (receivedTime >= (groups[index + 1]?.startTime ?? Infinity)) index += 1;
+    while (receivedTime < (groups[index]?.startTime ?? -Infinity)) index -= 1;
+    groups[index]?.offers.push(offer);
+  }
+
+  return groups.map(group => ({
+    startTime: group.startTime,
+    totalFare: summarizeFares(group.offers, currency).totalFare,
+    acceptedCount: group.offers.length,
+  }));
 }
