@@ -21,3 +21,9 @@ export async function sendOffer(app: HeadlessApp, options: Partial<OfferScreenOp
   await showScreen(app, createOfferScreen(options), 1200);
   await showScreen(app, createIdleScreen(options.source), 800);
 }
+
+export type TimedScreen = [snapshot: ScreenSnapshot, durationMs: number];
+
+export async function showScreens(app: HeadlessApp, screens: TimedScreen[]) {
+  for (const [snapshot, durationMs] of screens) await showScreen(app, snapshot, durationMs);
+}

@@ -1,3 +1,4 @@
+import { normalizeText } from '../../domain/normalizeText';
 import { hasSamePickup, isFrameOf } from '../../domain/offer/cardIdentity';
 import type { Source } from '../../domain/offer/Offer';
 import type { RecentOffer } from '../../domain/offer/RecentOffer';
@@ -15,9 +16,11 @@ export interface OfferFrame {
   isReadable: boolean;
 }
 
-/** After a tap, a spinner's text can take an address's position, so the fare identifies the card. */
+/** A spinner's text can take an address's position, so the fare or the pickup alone is enough. */
 function isSpinnerFrame({ screen, isReadable }: OfferFrame, offer: RecentOffer): boolean {
-  return offer.isTapped && !isReadable && screen.fields.fare === offer.card.fields.fare;
+  if (isReadable || !offer.isTapped) return false;
+  const { fare, pickup } = offer.card.fields;
+  return screen.fields.fare === fare || screen.freeTexts.includes(normalizeText(pickup));
 }
 
 /** Follows one driver app's screen and tells which offer each frame shows. */
