@@ -1,11 +1,6 @@
-import { isDeepStrictEqual } from 'node:util';
+import { compareValues } from '../compareValues';
 import type { ScenarioResult } from './runScenario';
 import type { Scenario } from './scenarioSchema';
-
-function compareValues(path: string, actual: unknown, expected: unknown): string[] {
-  if (isDeepStrictEqual(actual, expected)) return [];
-  return [`${path}: expected ${JSON.stringify(expected)}, actual ${JSON.stringify(actual)}`];
-}
 
 /** One line for each difference. Only the fields that an expected offer names are compared. */
 export function listMismatches({ expected }: Scenario, { taps, offers }: ScenarioResult): string[] {
