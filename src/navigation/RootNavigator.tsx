@@ -10,6 +10,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useAppStore } from '../hooks/useAppStore';
 import { useDirection } from '../hooks/useDirection';
 import { useTheme } from '../hooks/useTheme';
+import { OfferDetailScreen } from '../screens/offerDetail/OfferDetailScreen';
 import type { Theme } from '../theme';
 import { ACCESS_SCREENS } from './accessScreens';
 import type { RootStackParamList } from './routes';
@@ -55,6 +56,7 @@ export function RootNavigator(): ReactElement {
         }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="OfferDetail" component={OfferDetailScreen} />
         {[...SETUP_SCREENS, ...ACCESS_SCREENS].map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -20,6 +20,7 @@ export const sizes = {
   field: 56,
   powerButton: 56,
   progressTrack: 8,
+  narrowWindow: 380,
   maxDialogWidth: 360,
   maxContentWidth: 480,
 } as const;

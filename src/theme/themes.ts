@@ -32,6 +32,8 @@ const lightColors = {
 
   switchOn: '#10B981',
   switchOff: '#94A3B8',
+  pausedRing: '#F59E0B',
+  problemRing: '#EF4444',
   pickupMarker: '#10B981',
   destinationMarker: '#EF4444',
   chartBlue: '#3B82F6',

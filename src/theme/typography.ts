@@ -33,6 +33,7 @@ export const typography = {
   label: createFontStyle(13, 'semiBold'),
   bodySmall: createFontStyle(13, 'regular'),
   captionStrong: createFontStyle(12, 'semiBold'),
+  tabLabel: createFontStyle(12, 'medium'),
   caption: createFontStyle(12, 'regular'),
 };
 

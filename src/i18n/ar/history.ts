@@ -1,4 +1,59 @@
 import type { ArabicTranslation } from '../ArabicTranslation';
 import type { history as english } from '../en/history';
 
-export const history: ArabicTranslation<typeof english> = {};
+export const history: ArabicTranslation<typeof english> = {
+  title: 'السجل',
+  subtitle: 'محفوظ على هاتفك لمدة 90 يوماً.',
+  filter: { label: 'النتيجة', all: 'الكل' },
+  offerCount_zero: 'لا طلبات',
+  offerCount_one: 'طلب واحد',
+  offerCount_two: 'طلبان',
+  offerCount_few: '{{count}} طلبات',
+  offerCount_many: '{{count}} طلباً',
+  offerCount_other: '{{count}} طلب',
+  daySummary: '{{offers}} · المقبولة {{acceptedCount}}',
+  empty: { title: 'لم يُسجَّل أي طلب بعد.', message: 'يظهر هنا كل طلب يقرؤه لقطة، مع نتيجته وسببها.' },
+  noMatch: {
+    accepted: 'لا طلبات مقبولة',
+    rejected: 'لا طلبات مرفوضة',
+    failed: 'لا طلبات تعذّر قبولها',
+    message: 'ليس في سجلّك طلب بهذه النتيجة.',
+    action: 'اعرض كل الطلبات',
+  },
+  loadFailed: { title: 'تعذّر فتح سجلّك', message: 'لم يُحذف شيء، وما زالت الطلبات الجديدة تُسجَّل.' },
+  unreadablePages: 'تعذّرت قراءة جزء من سجلّك، لذلك لا تظهر بعض الطلبات هنا.',
+  detail: {
+    title: 'تفاصيل الطلب',
+    fare: 'الأجرة',
+    pickup: 'مكان الراكب',
+    destination: 'الوجهة',
+    pickupTime: 'وقت الوصول للراكب',
+    distance: 'المسافة',
+    source: 'التطبيق',
+    receivedAt: 'وقت الطلب',
+    tapLatency: 'ضُغط خلال {{latencyMs}} مللي ثانية',
+    accepted: 'هذا الطلب طابق شروطك، فقبله لقطة.',
+    pending: 'ضغط لقطة «قبول» وينتظر تأكيد تطبيق السائق.',
+    explanation: {
+      fare_below_min: 'كانت الأجرة أقل من الحد الأدنى الذي حدّدته وقتها.',
+      fare_out_of_range: 'كانت الأجرة خارج النطاق الذي حدّدته وقتها.',
+      pickup_too_far: 'كان الوصول إلى الراكب سيستغرق أكثر من الحد الذي حدّدته وقتها.',
+      app_disabled: 'كان هذا التطبيق موقوفاً في لقطة عندما وصل الطلب.',
+      paused: 'عندما وصل الطلب كان لقطة متوقفاً مؤقتاً، أو لم تكن الأجرة محدّدة.',
+      no_licence: 'لم يكن لقطة مفعّلاً عندما وصل الطلب.',
+      parse_error: 'لم يستطع لقطة قراءة الطلب كاملاً، فلم يضغط شيئاً.',
+      tap_failed: 'حاول لقطة قبول الطلب ولم يظهر تأكيد. ربما قُبلت الرحلة، فتحقّق من تطبيق السائق.',
+    },
+    action: {
+      Rules: 'عدّل شروطك',
+      Home: 'راجع التشغيل في الرئيسية',
+      Access: 'اعرض حالة التفعيل',
+      Capture: 'التقط شاشة طلب',
+      Support: 'راسل الدعم',
+    },
+    missing: {
+      title: 'هذا الطلب لم يعد موجوداً',
+      message: 'مُسح من سجلّك، أو مضى عليه أكثر من 90 يوماً.',
+    },
+  },
+};

@@ -1,4 +1,80 @@
 import type { ArabicTranslation } from '../ArabicTranslation';
 import type { rules as english } from '../en/rules';
 
-export const rules: ArabicTranslation<typeof english> = {};
+export const rules: ArabicTranslation<typeof english> = {
+  title: 'الشروط',
+  subtitle: 'تُطبَّق التغييرات على الطلب التالي فوراً.',
+  saveState: {
+    saved: 'تم الحفظ',
+    typing: 'لم يُحفظ بعد',
+    unsaved: 'لم يُحفظ',
+    incomplete: 'لم تحدّد الأجرة',
+  },
+  toast: { saved: 'تم حفظ الشروط', discarded: 'لم يُحفظ التغيير. شروطك السابقة ما زالت سارية.' },
+  interrupted: {
+    title: 'لم يُحفظ آخر تغيير',
+    message: 'انقطعت الكتابة قبل أن تكتمل، فبقيت شروطك السابقة سارية.',
+  },
+  stillInForce: 'المعمول به الآن: {{rule}}',
+  fare: {
+    title: 'الأجرة',
+    mode: { min: 'حد أدنى', range: 'نطاق', any: 'أي أجرة' },
+    description: {
+      min: 'اقبل هذه الأجرة فما فوق',
+      range: 'اقبل الأجور بين هذين الحدّين',
+      any: 'اقبل أي أجرة مهما كانت قليلة',
+    },
+    minimum: 'أقل أجرة',
+    from: 'من',
+    to: 'إلى',
+    error: {
+      required: 'اكتب الأجرة.',
+      not_a_number: 'اكتب أرقاماً فقط، مثل 2.5.',
+      ambiguous_comma: 'استخدم النقطة للكسور، مثل 2.5.',
+      not_positive: 'يجب أن تكون الأجرة أكبر من صفر.',
+      too_many_decimals_zero: 'اكتب الأجرة بلا كسور.',
+      too_many_decimals_one: 'اكتب رقماً واحداً على الأكثر بعد النقطة.',
+      too_many_decimals_two: 'اكتب رقمين على الأكثر بعد النقطة.',
+      too_many_decimals_few: 'اكتب {{count}} أرقام على الأكثر بعد النقطة.',
+      too_many_decimals_many: 'اكتب {{count}} رقماً على الأكثر بعد النقطة.',
+      too_many_decimals_other: 'اكتب {{count}} رقم على الأكثر بعد النقطة.',
+      above_limit: 'لا يمكن أن تزيد الأجرة على {{fareLimit}} {{currency}}.',
+      below_min_fare: 'يجب ألا تقل أجرة «إلى» عن أجرة «من».',
+    },
+  },
+  pickup: {
+    title: 'أقصى وقت للوصول',
+    description: 'اتركه فارغاً لقبول أي وقت',
+    field: 'أقصى وقت للوصول بالدقائق',
+    unit_zero: 'دقيقة',
+    unit_one: 'دقيقة',
+    unit_two: 'دقيقة',
+    unit_few: 'دقائق',
+    unit_many: 'دقيقة',
+    unit_other: 'دقيقة',
+    decrease: 'أنقص دقيقة',
+    increase: 'زد دقيقة',
+    error: {
+      not_an_integer: 'اكتب الدقائق بلا كسور، مثل 5.',
+      out_of_range: 'اختر من {{min}} إلى {{max}} دقيقة.',
+    },
+  },
+  summary: {
+    notSet: 'غير محدّدة',
+    minimum: '{{minFare}} {{currency}} فأكثر',
+    range: '{{minFare}} إلى {{maxFare}} {{currency}}',
+    pickupLimit: 'حتى {{duration}}',
+    noLimit: 'بلا حد',
+  },
+  preview: {
+    title_zero: 'يطابق شروطك {{matchCount}} من {{count}} طلب',
+    title_one: 'يطابق شروطك {{matchCount}} من طلب واحد',
+    title_two: 'يطابق شروطك {{matchCount}} من طلبين',
+    title_few: 'يطابق شروطك {{matchCount}} من {{count}} طلبات',
+    title_many: 'يطابق شروطك {{matchCount}} من {{count}} طلباً',
+    title_other: 'يطابق شروطك {{matchCount}} من {{count}} طلب',
+    average: 'آخر 7 أيام · متوسط الأجرة {{averageFare}}',
+    noMatch: 'آخر 7 أيام · جرّب توسيع الأجرة أو زيادة وقت الوصول',
+    noOffers: 'عندما تصلك طلبات، سترى هنا كم منها يطابق شروطك.',
+  },
+};

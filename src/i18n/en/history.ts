@@ -1,1 +1,59 @@
-export const history = {};
+export const history = {
+  title: 'History',
+  subtitle: 'Kept on this phone for 90 days.',
+  filter: { label: 'Outcome', all: 'All' },
+  offerCount_one: '{{count}} offer',
+  offerCount_other: '{{count}} offers',
+  daySummary: '{{offers}} · {{acceptedCount}} accepted',
+  empty: {
+    title: 'No offers recorded yet.',
+    message: 'Every offer that Laqta reads appears here, with what it did and why.',
+  },
+  noMatch: {
+    accepted: 'No accepted offers',
+    rejected: 'No rejected offers',
+    failed: 'No failed offers',
+    message: 'Nothing in your history has this outcome.',
+    action: 'Show all offers',
+  },
+  loadFailed: {
+    title: 'Could not open your history',
+    message: 'Nothing was erased, and new offers are still recorded.',
+  },
+  unreadablePages: 'Part of your history could not be read, so some offers are missing here.',
+  detail: {
+    title: 'Offer',
+    fare: 'Fare',
+    pickup: 'Pickup',
+    destination: 'Destination',
+    pickupTime: 'Pickup time',
+    distance: 'Distance',
+    source: 'Driver app',
+    receivedAt: 'Received',
+    tapLatency: 'Tapped in {{latencyMs}} ms',
+    accepted: 'This offer matched your rules, so Laqta accepted it.',
+    pending: 'Laqta tapped Accept and is waiting for the driver app to confirm.',
+    explanation: {
+      fare_below_min: 'This fare was lower than the minimum that you had set at the time.',
+      fare_out_of_range: 'This fare was outside the range that you had set at the time.',
+      pickup_too_far: 'Reaching the rider would have taken longer than your limit at the time.',
+      app_disabled: 'This driver app was switched off in Laqta when the offer arrived.',
+      paused: 'Laqta was paused, or had no fare set, when the offer arrived.',
+      no_licence: 'Your access was not active when the offer arrived.',
+      parse_error: 'Laqta could not read all of this offer, so it tapped nothing.',
+      tap_failed:
+        'Laqta tried to accept, but saw no confirmation. The ride may still have gone through, so check your driver app.',
+    },
+    action: {
+      Rules: 'Change your rules',
+      Home: 'Check the switches on Home',
+      Access: 'See your access',
+      Capture: 'Capture an offer screen',
+      Support: 'Message support',
+    },
+    missing: {
+      title: 'This offer is no longer here',
+      message: 'It was cleared from your history, or is older than 90 days.',
+    },
+  },
+};

@@ -1,1 +1,65 @@
-export const rules = {};
+export const rules = {
+  title: 'Rules',
+  subtitle: 'Changes apply to the very next offer.',
+  saveState: {
+    saved: 'Saved',
+    typing: 'Not saved yet',
+    unsaved: 'Not saved',
+    incomplete: 'Fare not set',
+  },
+  toast: { saved: 'Rule saved', discarded: 'Not saved. Your previous rule still applies.' },
+  interrupted: {
+    title: 'Your last change was not saved',
+    message: 'You were interrupted while typing, so your previous rule still applies.',
+  },
+  stillInForce: 'Still in force: {{rule}}',
+  fare: {
+    title: 'Fare',
+    mode: { min: 'Minimum', range: 'Range', any: 'Any fare' },
+    description: {
+      min: 'Accept this fare or more',
+      range: 'Accept fares between these two',
+      any: 'Accept every fare, however low',
+    },
+    minimum: 'Lowest fare',
+    from: 'From',
+    to: 'To',
+    error: {
+      required: 'Enter a fare.',
+      not_a_number: 'Use digits only, such as 2.5.',
+      ambiguous_comma: 'Use a point for decimals, such as 2.5.',
+      not_positive: 'The fare must be more than 0.',
+      too_many_decimals_one: 'Use at most {{count}} digit after the point.',
+      too_many_decimals_other: 'Use at most {{count}} digits after the point.',
+      above_limit: 'The fare cannot be more than {{fareLimit}} {{currency}}.',
+      below_min_fare: '“To” cannot be less than “From”.',
+    },
+  },
+  pickup: {
+    title: 'Longest pickup',
+    description: 'Leave blank for no limit',
+    field: 'Longest pickup in minutes',
+    unit_one: 'min',
+    unit_other: 'min',
+    decrease: 'One minute less',
+    increase: 'One minute more',
+    error: {
+      not_an_integer: 'Use whole minutes, such as 5.',
+      out_of_range: 'Choose from {{min}} to {{max}} minutes.',
+    },
+  },
+  summary: {
+    notSet: 'Not set',
+    minimum: 'From {{minFare}} {{currency}}',
+    range: '{{minFare}} to {{maxFare}} {{currency}}',
+    pickupLimit: 'Up to {{duration}}',
+    noLimit: 'No limit',
+  },
+  preview: {
+    title_one: '{{matchCount}} of {{count}} offer would match',
+    title_other: '{{matchCount}} of {{count}} offers would match',
+    average: 'Last 7 days · average fare {{averageFare}}',
+    noMatch: 'Last 7 days · try a wider fare or a longer pickup',
+    noOffers: 'Once offers arrive, you will see here how many of them your rule would match.',
+  },
+};

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BrandMark } from '../../components/BrandMark';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ErrorIllustration } from '../../components/illustrations/ErrorIllustration';
 import { Screen } from '../../components/Screen';
 
 interface FailureScreenProps {
@@ -15,7 +15,7 @@ export function FailureScreen({ failure, onRetry }: FailureScreenProps): ReactEl
   return (
     <Screen footer={<Button label={t('common.retry')} onPress={onRetry} />}>
       <EmptyState
-        illustration={<BrandMark />}
+        illustration={<ErrorIllustration />}
         title={t(`common.launch.${failure}.title`)}
         message={t(`common.launch.${failure}.message`)}
       />

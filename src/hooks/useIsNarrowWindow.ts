@@ -1,0 +1,8 @@
+import { useWindowDimensions } from 'react-native';
+import { sizes } from '../theme';
+
+/** Whether the window is narrow for its text: a small phone, or a large font scale. */
+export function useIsNarrowWindow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < sizes.narrowWindow;
+}

@@ -1,0 +1,44 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppState } from 'react-native';
+import { showToast } from '../../components/showToast';
+import { isRuleComplete } from '../../domain/rule/Rule';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useServices } from '../../hooks/useServices';
+import { RuleEditor, type RuleDraft } from './RuleEditor';
+
+export interface RuleEditing {
+  editor: RuleEditor;
+  draft: RuleDraft;
+}
+
+/** Leaving the screen finishes typing. Going to the background interrupts it. */
+export function useRuleEditor(): RuleEditing {
+  const { t } = useTranslation();
+  const store = useAppStore();
+  const services = useServices();
+  const [editor] = useState(() => new RuleEditor(store, services));
+  const draft = useSyncExternalStore(editor.addListener, editor.getDraft);
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = AppState.addEventListener('change', appState => {
+        if (appState === 'background') editor.interruptTyping();
+      });
+      return () => {
+        subscription.remove();
+        const wasTyping = editor.getDraft().phase === 'typing';
+        editor.finishTyping();
+        const isInvalid = editor.getDraft().phase === 'invalid';
+        editor.resetForm('clean');
+        // Home's banner already reports an incomplete rule.
+        if (!isRuleComplete(store.getState().rule)) return;
+        if (isInvalid) showToast('error', t('rules.toast.discarded'));
+        else if (wasTyping) showToast('success', t('rules.toast.saved'));
+      };
+    }, [editor, store, t]),
+  );
+
+  return { editor, draft };
+}
