@@ -20,7 +20,7 @@ export interface ServerProcess {
 const listeningLineSchema = z.object({ msg: z.literal('server listening'), url: z.string() });
 
 /** `entryPath` is relative to the server's directory. The child inherits no variables. */
-function spawnEntry(
+export function spawnEntry(
   entryPath: string,
   args: string[],
   environment: NodeJS.ProcessEnv,

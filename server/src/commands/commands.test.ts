@@ -1,5 +1,6 @@
+import { once } from 'node:events';
 import { expect } from 'vitest';
-import { runEntry } from '../../dev/childProcesses.js';
+import { runEntry, spawnEntry } from '../../dev/childProcesses.js';
 import { test } from '../../test/fixtures.js';
 
 const KEYS_ENTRY = 'src/commands/keys.ts';
@@ -39,4 +40,15 @@ test('keys --help needs no database', async () => {
 
   expect(exitCode).toBe(0);
   expect(stdout).toContain('Usage: keys');
+});
+
+test('keys succeeds when its reader closes the pipe', async ({ migratedDatabase }) => {
+  const child = spawnEntry(KEYS_ENTRY, ['issue', '--days', '7'], {
+    DATABASE_URL: migratedDatabase.url,
+  });
+
+  child.stdout.destroy();
+  await once(child, 'exit');
+
+  expect(child.exitCode).toBe(0);
 });

@@ -5,6 +5,13 @@ import { createKeysCommand } from '../keys/createKeysCommand.js';
 import { runMain } from '../processLifecycle.js';
 import { systemClock } from '../time.js';
 
+// A reader such as `head` may close the pipe early, which is not a failure.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') {
+    throw error;
+  }
+});
+
 const command = createKeysCommand({
   runOperation: operation => runWithDatabase(readDatabaseUrl(process.env), operation),
   clock: systemClock,
