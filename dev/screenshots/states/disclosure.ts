@@ -8,7 +8,7 @@ const consentRequest: ScreenState = {
 
 export const disclosureStates: ScreenState[] = [
   consentRequest,
-  { ...consentRequest, name: 'full', windowHeight: 1550 },
+  { ...consentRequest, name: 'full', windowHeight: 1400 },
   {
     name: 'read-only',
     driver: {},

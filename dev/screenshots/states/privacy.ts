@@ -8,5 +8,5 @@ const privacy: ScreenState = {
 
 export const privacyStates: ScreenState[] = [
   privacy,
-  { ...privacy, name: 'full', windowHeight: 1400 },
+  { ...privacy, name: 'full', windowHeight: 1250 },
 ];

@@ -6,7 +6,7 @@ export async function pressInSettings(
   { press, t }: ActContext,
   ...keys: ParseKeys[]
 ): Promise<void> {
-  await press(t('settings.title'));
+  await press(t('home.settings'));
   for (const key of keys) await press(t(key));
 }
 

@@ -12,10 +12,23 @@ function revokePermissions(services: FakeServices, serviceState: ServiceState): 
   services.permissions.isBatteryExempt = false;
 }
 
+function createDoneState(name: string, manufacturer: string): ScreenState {
+  return {
+    name,
+    driver,
+    // With every step done at launch, the app would open on Access.
+    arrange: ({ services }) => {
+      services.accessibility.state = 'off';
+      services.device.manufacturer = manufacturer;
+    },
+    act: ({ services }) => services.accessibility.setState('running'),
+  };
+}
+
 export const setupStates: ScreenState[] = [
   { driver, arrange: ({ services }) => (services.permissions.isBatteryExempt = false) },
   { name: 'pending', driver, arrange: ({ services }) => revokePermissions(services, 'off') },
-  { name: 'done', driver },
+  createDoneState('done', 'Google'),
   {
     name: 'skipped',
     driver,
@@ -45,11 +58,7 @@ export const setupStates: ScreenState[] = [
     },
     act: ({ press, t }) => press(t('onboarding.setup.steps.notifications.action')),
   },
-  {
-    name: 'auto-start',
-    driver,
-    arrange: ({ services }) => (services.device.manufacturer = 'Xiaomi'),
-  },
+  createDoneState('auto-start', 'Xiaomi'),
   {
     name: 'from-settings',
     driver: { settings: { skippedSetupSteps: ['battery'] } },

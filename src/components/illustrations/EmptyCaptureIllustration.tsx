@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Path, Rect } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { IllustrationBackdrop, type IllustrationProps } from './IllustrationBackdrop';
 import { IllustrationBadge } from './IllustrationBadge';
+import { Rect } from './Rect';
 
 /** A phone with a viewfinder round an offer card. */
 export function EmptyCaptureIllustration({ height }: IllustrationProps): ReactElement {

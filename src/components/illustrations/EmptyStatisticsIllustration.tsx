@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Path, Rect } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { IllustrationBackdrop, type IllustrationProps } from './IllustrationBackdrop';
 import { IllustrationBadge } from './IllustrationBadge';
+import { Rect } from './Rect';
 
 /** A board with a bar chart. */
 export function EmptyStatisticsIllustration({ height }: IllustrationProps): ReactElement {

@@ -1,9 +1,10 @@
 import { useId, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Ellipse, Path, Rect } from 'react-native-svg';
+import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
 import type { IllustrationColors } from '../../theme/illustrationColors';
 import { GradientDefinition } from './GradientDefinition';
 import { useIllustrationColors } from './useIllustrationColors';
+import { Rect } from './Rect';
 
 const CANVAS_WIDTH = 280;
 const CANVAS_HEIGHT = 180;

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path } from 'react-native-svg';
 import { IllustrationBackdrop, type IllustrationProps } from './IllustrationBackdrop';
 import { IllustrationBadge } from './IllustrationBadge';
+import { Rect } from './Rect';
 
 /** A key in front of a card with a four-part code. */
 export function KeyIllustration({ height }: IllustrationProps): ReactElement {
@@ -28,7 +29,7 @@ export function KeyIllustration({ height }: IllustrationProps): ReactElement {
               strokeLinecap="round"
             />
           </G>
-          <G transform="translate(166 56) rotate(36)">
+          <G transform="translate(162 56) rotate(36)">
             <Path
               d="M8 78h17q5 0 5 5v5q0 5-5 5H8zM8 101h23q5 0 5 5v5q0 5-5 5H8z"
               fill={colors.darkBlue}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Path, Rect } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 import { IllustrationBackdrop, type IllustrationProps } from './IllustrationBackdrop';
 import { IllustrationBadge } from './IllustrationBadge';
+import { Rect } from './Rect';
 
 /** A gift box. */
 export function TrialIllustration({ height }: IllustrationProps): ReactElement {
@@ -23,7 +24,7 @@ export function TrialIllustration({ height }: IllustrationProps): ReactElement {
           <Rect x={128} y={84} width={24} height={7} fill={colors.darkGold} />
           <Rect x={130} y={42} width={20} height={16} rx={7} fill={colors.darkGold} />
           <Path
-            d="M89 63h16M99 104v20M99 134v.1"
+            d="M89 63h16M99 104v22"
             stroke={colors.paleBlue}
             strokeWidth={5}
             strokeLinecap="round"

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Circle, Path, Rect } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 import { IllustrationBackdrop, type IllustrationProps } from './IllustrationBackdrop';
 import { IllustrationBadge } from './IllustrationBadge';
+import { Rect } from './Rect';
 
 /** A phone that shows a route and an offer card. */
 export function WelcomeIllustration({ height }: IllustrationProps): ReactElement {

@@ -32,7 +32,7 @@ export const onboarding: ArabicTranslation<typeof english> = {
     progress_few: 'أنجزت {{count}} خطوات من 3. نعيدك إلى هنا بعد كل خطوة.',
     progress_many: 'أنجزت {{count}} خطوة من 3. نعيدك إلى هنا بعد كل خطوة.',
     progress_other: 'أنجزت {{count}} خطوة من 3. نعيدك إلى هنا بعد كل خطوة.',
-    complete: 'أنجزت الخطوات الثلاث. هاتفك جاهز.',
+    complete: 'أنجزت الخطوات الثلاث كلها.',
     status: { done: 'تم', pending: 'متبقٍ', skipped: 'مؤجّل', not_responding: 'متوقفة' },
     steps: {
       accessibility: {

@@ -49,7 +49,7 @@ export const settings: ArabicTranslation<typeof english> = {
     },
     confirm: 'تغيير',
   },
-  language: { title: 'اللغة', system: 'حسب لغة الهاتف', ar: 'العربية', en: 'English' },
+  language: { title: 'اللغة', system: 'حسب النظام', ar: 'العربية', en: 'English' },
   appearance: { title: 'المظهر', system: 'حسب النظام', light: 'فاتح', dark: 'داكن' },
   setup: { title: 'تجهيز الهاتف', progress: '{{doneCount}} من 3' },
   clearHistory: {
@@ -64,16 +64,13 @@ export const settings: ArabicTranslation<typeof english> = {
   licence: {
     title: 'الترخيص',
     until: 'حتى {{date}}',
-    none: 'غير مفعّل',
-    grace: 'مهلة أخيرة',
-    expired: 'انتهى',
-    revoked: 'ملغى',
   },
   version: 'لقطة، الإصدار {{version}}',
   support: {
     title: 'راسل الدعم',
     headline: 'كيف نساعدك؟',
-    introduction: 'نفتح لك رسالة جاهزة فيها هاتان المعلومتان. لا يصلنا شيء حتى ترسلها بنفسك.',
+    introduction:
+      'نفتح لك رسالة جاهزة فيها رمز الدعم وإصدار التطبيق. لا يصلنا شيء حتى ترسلها بنفسك.',
     supportId: 'رمز الدعم',
     draft:
       'مرحباً، أحتاج مساعدة في تطبيق لقطة.\nرمز الدعم: {{supportId}}\nإصدار التطبيق: {{version}}',
@@ -100,7 +97,7 @@ export const settings: ArabicTranslation<typeof english> = {
       title: 'ما يبقى على هاتفك',
       offers: {
         title: 'الطلبات والسجل',
-        body: 'نص الشاشة يُعالج على هاتفك. الأجرة ومكان الراكب والوجهة لا تغادره أبداً. يبقى السجل 90 يوماً أو حتى تمسحه.',
+        body: 'نص الشاشة يُعالج على هاتفك. الأجرة ومكان الراكب والوجهة لا تغادره أبداً. يُحفظ السجل 90 يوماً.',
       },
       captures: {
         title: 'الشاشات الملتقطة',

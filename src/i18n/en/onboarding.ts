@@ -11,11 +11,11 @@ export const onboarding = {
     introduction:
       'Laqta uses Android’s accessibility service to accept offers for you, even while Laqta is closed.',
     reads: {
-      title: 'It reads your driver apps only',
+      title: 'Reads driver apps only',
       body: 'It finds each offer’s fare, pickup time, distance, pickup and destination. It reads no other app.',
     },
     taps: {
-      title: 'It taps Accept, and nothing else',
+      title: 'Taps Accept, nothing else',
       body: 'Only on offers that match your rules. You can pause it at any time.',
     },
     nextStep: 'Next, choose Laqta in the list and switch it on.',
@@ -26,7 +26,7 @@ export const onboarding = {
     title: 'Set up your phone',
     progress_one: '1 of 3 steps done. We bring you back after each one.',
     progress_other: '{{count}} of 3 steps done. We bring you back after each one.',
-    complete: 'All 3 steps done. Your phone is ready.',
+    complete: 'All 3 steps are done.',
     status: { done: 'Done', pending: 'Pending', skipped: 'Skipped', not_responding: 'Stopped' },
     steps: {
       accessibility: {
@@ -53,7 +53,7 @@ export const onboarding = {
     stillOff: {
       title: 'Laqta is still switched off',
       body: 'Look under “Downloaded apps” or “Installed apps”. If the switch is greyed out or says “Restricted setting”:',
-      openMenu: 'Open App info and tap the three dots at the top.',
+      openMenu: 'In App info, tap the three dots at the top.',
       allow: 'Tap “Allow restricted settings”.',
       retry: 'Open accessibility settings again and switch Laqta on.',
     },

@@ -46,7 +46,7 @@ export const settings = {
     },
     confirm: 'Switch',
   },
-  language: { title: 'Language', system: 'Same as the phone', ar: 'العربية', en: 'English' },
+  language: { title: 'Language', system: 'System', ar: 'العربية', en: 'English' },
   appearance: { title: 'Appearance', system: 'System', light: 'Light', dark: 'Dark' },
   setup: { title: 'Phone setup', progress: '{{doneCount}} of 3' },
   clearHistory: {
@@ -62,17 +62,13 @@ export const settings = {
   licence: {
     title: 'Licence',
     until: 'Until {{date}}',
-    none: 'No access yet',
-    grace: 'Ending',
-    expired: 'Ended',
-    revoked: 'Withdrawn',
   },
   version: 'Laqta version {{version}}',
   support: {
     title: 'Message support',
     headline: 'How can we help?',
     introduction:
-      'Your messaging app opens with these two details filled in. Nothing is sent until you send it.',
+      'Your messaging app opens with your support ID and app version filled in. Nothing is sent until you send it.',
     supportId: 'Support ID',
     draft: 'Hello, I need help with Laqta.\nSupport ID: {{supportId}}\nApp version: {{version}}',
     openChat: 'Write a message',
@@ -94,7 +90,7 @@ export const settings = {
       title: 'Laqta ran into an error',
       description: 'This is the whole report. It has no fares, addresses or other screen text.',
       send: 'Write with this report',
-      skip: 'Write without it',
+      skip: 'Write without the report',
       delete: 'Delete the report',
     },
   },
@@ -104,7 +100,7 @@ export const settings = {
       title: 'Stays on your phone',
       offers: {
         title: 'Offers and history',
-        body: 'Screen text is processed here. Fares, pickups and destinations never leave your phone. History is kept for 90 days, or until you clear it.',
+        body: 'Screen text is processed here. Fares, pickups and destinations never leave your phone. History is kept for 90 days.',
       },
       captures: {
         title: 'Captures',

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
+import { Icon } from '../../components/Icon';
 import { EmptyCaptureIllustration } from '../../components/illustrations/EmptyCaptureIllustration';
 import { ErrorIllustration } from '../../components/illustrations/ErrorIllustration';
+import { LoadingIndicator } from '../../components/LoadingIndicator';
 import { RowGroup } from '../../components/RowGroup';
 import { rowStyles } from '../../components/rowStyles';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -11,7 +13,6 @@ import { Touchable } from '../../components/Touchable';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCaptureState } from '../../hooks/useCaptureState';
-import { useTheme } from '../../hooks/useTheme';
 import { loadCaptures } from '../../redux/captureSlice';
 import { spacing } from '../../theme';
 import { CaptureSummary } from './CaptureSummary';
@@ -19,21 +20,11 @@ import { DeleteCaptureButton } from './DeleteCaptureButton';
 
 export function CaptureList(): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { loadState, captures } = useCaptureState();
 
-  if (loadState === 'loading') {
-    return (
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        size="large"
-        color={colors.accent}
-        style={styles.fill}
-      />
-    );
-  }
+  if (loadState === 'loading') return <LoadingIndicator />;
   if (loadState === 'failed') {
     return (
       <EmptyState
@@ -64,7 +55,10 @@ export function CaptureList(): ReactElement {
               onPress={() => navigation.navigate('CaptureDetail', { captureId: capture.id })}
               style={[rowStyles.row, styles.fill]}
             >
-              <CaptureSummary capture={capture} />
+              <CaptureSummary
+                capture={capture}
+                trailing={<Icon name="chevron-right" color="secondaryText" />}
+              />
             </Touchable>
             <DeleteCaptureButton capture={capture} />
           </View>

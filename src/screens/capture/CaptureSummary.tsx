@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowContent } from '../../components/RowContent';
 import type { Capture } from '../../domain/capture/Capture';
@@ -7,7 +7,12 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { formatDateTime } from '../../i18n/dateFormat';
 import { formatSource } from '../../i18n/offerFormat';
 
-export function CaptureSummary({ capture }: { capture: Capture }): ReactElement {
+interface CaptureSummaryProps {
+  capture: Capture;
+  trailing?: ReactNode;
+}
+
+export function CaptureSummary({ capture, trailing }: CaptureSummaryProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const installedApps = useAppSelector(state => state.device.installedApps);
@@ -17,6 +22,7 @@ export function CaptureSummary({ capture }: { capture: Capture }): ReactElement 
       tone={capture.source === 'A' ? 'accent' : 'violet'}
       title={formatSource(t, capture.source, installedApps)}
       subtitle={formatDateTime(language, capture.createdAt)}
+      trailing={trailing}
     />
   );
 }

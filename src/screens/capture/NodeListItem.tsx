@@ -41,7 +41,11 @@ export const NodeListItem = memo(function NodeListItem({
             <Pill tone="success" icon="check" label={t('capture.detail.fields.acceptControl')} />
           )}
         </View>
-        {label !== '' && <Text variant="bodyStrong">{label}</Text>}
+        {label !== '' && (
+          <Text variant="bodyStrong" style={styles.label}>
+            {label}
+          </Text>
+        )}
       </View>
     </View>
   );
@@ -55,6 +59,8 @@ const useStyles = createUseStyles(({ colors }) => ({
     backgroundColor: colors.outline,
   },
   content: { flex: 1, alignItems: 'flex-start', paddingVertical: spacing.extraSmall },
+  // The driver app's language can differ from the interface language.
+  label: { writingDirection: 'auto' },
   attributes: {
     alignSelf: 'stretch',
     flexDirection: 'row',

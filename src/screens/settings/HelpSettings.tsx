@@ -12,10 +12,9 @@ import { selectAccess } from '../../redux/selectors/statusSelectors';
 import { SettingsSection } from './SettingsSection';
 
 function formatAccess(t: TFunction, language: Language, { state, expiresAt }: Access): string {
-  if (expiresAt === null) return t('settings.licence.none');
-  return state === 'active' || state === 'ending_soon'
+  return expiresAt !== null && (state === 'active' || state === 'ending_soon')
     ? t('settings.licence.until', { date: formatDate(language, expiresAt) })
-    : t(`settings.licence.${state}`);
+    : t(`access.state.${state}`);
 }
 
 export function HelpSettings(): ReactElement {

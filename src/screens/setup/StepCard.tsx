@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
@@ -13,10 +13,13 @@ import { ProblemHelp } from './ProblemHelp';
 import { useOpenSystemScreen } from './useOpenSystemScreen';
 import type { SetupProblem } from './useSetupActions';
 
+/** At font scale 1. With less room, the icon tile would break a title in the middle of a word. */
+const MIN_ICON_WINDOW_WIDTH = 290;
+
 const STEP_ICONS: Record<SetupStep, IconName> = {
   accessibility: 'gesture-tap',
   notifications: 'bell-outline',
-  battery: 'battery-heart-outline',
+  battery: 'battery-heart-variant',
 };
 
 const STATUS_STYLES: Record<StepStatus, { tone: Tone; icon: IconName }> = {
@@ -43,7 +46,9 @@ export function StepCard({
 }: StepCardProps): ReactElement {
   const { t } = useTranslation();
   const openSystemScreen = useOpenSystemScreen();
-  const { tone, icon } = STATUS_STYLES[status];
+  const { width, fontScale } = useWindowDimensions();
+  const shownStatus = isCurrent && status === 'skipped' ? 'pending' : status;
+  const { tone, icon } = STATUS_STYLES[shownStatus];
   const actionLabel =
     problem === 'notificationsBlocked'
       ? t('onboarding.setup.openNotificationSettings')
@@ -52,11 +57,13 @@ export function StepCard({
     <Card isHighlighted={isCurrent}>
       <Touchable role="button" onPress={() => onOpen()} style={styles.summary}>
         <RowContent
-          icon={STEP_ICONS[step]}
+          icon={width / fontScale < MIN_ICON_WINDOW_WIDTH ? undefined : STEP_ICONS[step]}
           tone={tone}
           title={t(`onboarding.setup.steps.${step}.title`)}
           subtitle={t(`onboarding.setup.steps.${step}.description`)}
-          trailing={<Pill tone={tone} icon={icon} label={t(`onboarding.setup.status.${status}`)} />}
+          trailing={
+            <Pill tone={tone} icon={icon} label={t(`onboarding.setup.status.${shownStatus}`)} />
+          }
         />
       </Touchable>
       {problem && <ProblemHelp problem={problem} />}

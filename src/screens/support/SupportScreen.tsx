@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/FieldError';
@@ -9,6 +10,7 @@ import type { CrashReport } from '../../domain/crash/createCrashReport';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { openSupportChat } from '../../redux/supportThunks';
+import { spacing } from '../../theme';
 import { CrashReportCard } from './CrashReportCard';
 import { SupportIdCard } from './SupportIdCard';
 import { TroubleshootingLinks } from './TroubleshootingLinks';
@@ -29,7 +31,7 @@ export function SupportScreen(): ReactElement {
     <Screen
       header={<BackHeader title={t('settings.support.title')} />}
       footer={
-        <>
+        <View style={styles.footer}>
           {hasOpenFailed && <FieldError message={t('settings.support.openFailed')} />}
           <Button
             variant={report ? 'secondary' : 'primary'}
@@ -37,7 +39,7 @@ export function SupportScreen(): ReactElement {
             label={t(report ? 'settings.support.crash.skip' : 'settings.support.openChat')}
             onPress={() => openChat()}
           />
-        </>
+        </View>
       }
     >
       <TitleHeader
@@ -50,3 +52,5 @@ export function SupportScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ footer: { gap: spacing.medium } });
