@@ -1,5 +1,5 @@
 import { saveCapture } from '../../redux/captureSlice';
-import type { ScreenEvent } from '../offers/OfferProcessor';
+import type { ScreenEvent } from '../offers/ScreenEvent';
 import type { PipelineContext } from '../PipelineContext';
 import { parseSnapshot } from '../../domain/parsing/parseSnapshot';
 

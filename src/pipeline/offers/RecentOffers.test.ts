@@ -152,6 +152,19 @@ describe.each(['A', 'B'] as const)('in App %s', source => {
     expect(app.services.accessibility.taps).toHaveLength(tapCount);
   });
 
+  test.each([
+    ['before its addresses arrive', partialLowFare, lowFare],
+    ['during its teardown', lowFare, partialLowFare],
+  ])('an offer has one record after a process kill %s', async (_name, firstFrame, secondFrame) => {
+    const firstApp = await startTestApp();
+    await showScreen(firstApp, firstFrame, 50);
+    const app = await restartApp(firstApp);
+
+    await showScreen(app, secondFrame);
+
+    expect(listRecordedOffers(app)).toHaveLength(1);
+  });
+
   test('late addresses complete the record', async () => {
     const app = await startTestApp();
     await showScreen(app, partialMatch, 80);

@@ -7,8 +7,8 @@ import { MINUTE_MS, SECOND_MS, toIsoString } from '../../domain/time';
 import type { PipelineContext } from '../PipelineContext';
 
 const DEDUPLICATION_WINDOW_MS = 30 * SECOND_MS;
-/** How long an offer that was visible when the process ended is assumed to have stayed visible. */
-const MAX_OFFER_LIFETIME_MS = MINUTE_MS;
+/** Longer than an offer stays on the screen, plus the deduplication window. */
+const MAX_RESTORED_AGE_MS = 2 * MINUTE_MS;
 
 function hasChanges<Target extends object>(target: Target, changes: Partial<Target>): boolean {
   return (Object.keys(changes) as (keyof Target)[]).some(key => changes[key] !== target[key]);
@@ -28,14 +28,16 @@ export class RecentOffers {
     const elapsedTime = this.getElapsedTime();
     const { recentOffers } = context.store.getState().pipeline;
     this.offers = recentOffers
-      .filter(offer => offer.visibilityChangeTime <= elapsedTime)
-      .map(offer => ({
-        ...offer,
-        isVisible: false,
-        visibilityChangeTime: offer.isVisible
-          ? Math.min(elapsedTime, offer.visibilityChangeTime + MAX_OFFER_LIFETIME_MS)
-          : offer.visibilityChangeTime,
-      }));
+      .filter(({ visibilityChangeTime }) => {
+        // A negative age means that the phone has rebooted.
+        const ageMs = elapsedTime - visibilityChangeTime;
+        return ageMs >= 0 && ageMs <= MAX_RESTORED_AGE_MS;
+      })
+      .map(offer => ({ ...offer }));
+  }
+
+  findVisibleOffer(source: Source): RecentOffer | undefined {
+    return this.offers.find(({ record, isVisible }) => isVisible && record.source === source);
   }
 
   listOffers(): readonly RecentOffer[] {

@@ -1,16 +1,18 @@
 import { normalizeText } from '../../domain/normalizeText';
 import { hasSamePickup, isFrameOf } from '../../domain/offer/cardIdentity';
+import { listMissingFields } from '../../domain/offer/listMissingFields';
 import type { Source } from '../../domain/offer/Offer';
 import type { RecentOffer } from '../../domain/offer/RecentOffer';
 import type { OfferScreen } from '../../domain/parsing/ParsedScreen';
 import type { CancelTimeout } from '../../services/Clock';
 import type { PipelineContext } from '../PipelineContext';
 import type { RecentOffers } from './RecentOffers';
+import type { ScreenEvent } from './ScreenEvent';
 
 /** An offer screen that is unreadable for a shorter time is a partial or teardown frame. */
 const PARSE_ERROR_DELAY_MS = 1000;
 
-export interface OfferFrame {
+interface OfferFrame {
   snapshotId: number;
   screen: OfferScreen;
   isReadable: boolean;
@@ -28,18 +30,32 @@ export class ScreenTracker {
   /** `null` while the app shows no offer screen. */
   frame: OfferFrame | null = null;
   /** `null` also while an unreadable frame has no record yet. */
-  offer: RecentOffer | null = null;
+  offer: RecentOffer | null;
   /** Set when the offer appears or its values change, but not by a repaint. */
-  needsDecision = false;
+  needsDecision = true;
   /** The offer being tapped. A card with its pickup is this offer, whatever its fare. */
   tapTarget: RecentOffer | null = null;
   private cancelParseErrorTimeout: CancelTimeout | null = null;
 
+  /** `onChange` follows each change that no screen event caused. */
   constructor(
     readonly source: Source,
     private readonly recentOffers: RecentOffers,
-    private readonly scheduleTimeout: PipelineContext['scheduleTimeout'],
-  ) {}
+    private readonly context: PipelineContext,
+    private readonly onChange: () => void,
+  ) {
+    // A process can restart under a visible offer.
+    this.offer = recentOffers.findVisibleOffer(source) ?? null;
+  }
+
+  applyScreenEvent({ snapshotId, screen }: ScreenEvent): void {
+    if (screen.kind !== 'offer') {
+      this.setFrame(null);
+      return;
+    }
+    const isReadable = listMissingFields(screen, this.context.store.getState().rule).length === 0;
+    this.setFrame({ snapshotId, screen, isReadable });
+  }
 
   setFrame(frame: OfferFrame | null): void {
     this.frame = frame;
@@ -54,7 +70,7 @@ export class ScreenTracker {
     }
 
     if (frame && !this.offer) {
-      this.cancelParseErrorTimeout ??= this.scheduleTimeout(
+      this.cancelParseErrorTimeout ??= this.context.scheduleTimeout(
         () => this.recordParseError(),
         PARSE_ERROR_DELAY_MS,
       );
@@ -89,5 +105,6 @@ export class ScreenTracker {
     this.cancelParseErrorTimeout = null;
     if (!this.frame) return;
     this.setOffer(this.recentOffers.addOffer(this.source, this.frame.screen, PARSE_ERROR_DELAY_MS));
+    this.onChange();
   }
 }

@@ -8,7 +8,8 @@ import type { SnapshotEvent } from '../../services/AccessibilityService';
 import { captureSnapshot } from '../capture/captureSnapshot';
 import type { PipelineContext } from '../PipelineContext';
 import { publishOverdueTime } from '../startTimeUpdates';
-import { OfferProcessor, type ScreenEvent } from './OfferProcessor';
+import { OfferProcessor } from './OfferProcessor';
+import type { ScreenEvent } from './ScreenEvent';
 
 /**
  * A change in one of these re-evaluates the visible offers. The rule is not among them, because an
