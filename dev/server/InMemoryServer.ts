@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { ErrorResponse } from '../../src/api/apiTypes';
+import type { ErrorResponse, TrialRefusal } from '../../src/api/apiTypes';
 import { normalizeKey } from '../../src/domain/licence/licenceKey';
 import { PRODUCT_IDS } from '../../src/services/BillingService';
 import type { Clock } from '../../src/services/Clock';
@@ -14,8 +14,7 @@ import type { HttpRequest, HttpResponse } from './httpMessages';
  * - `refuse`: refuses every trial, key and purchase.
  * - `rate_limited`: responds with 429.
  */
-export const SERVER_MODES = ['normal', 'slow', 'down', 'refuse', 'rate_limited'] as const;
-export type ServerMode = (typeof SERVER_MODES)[number];
+type ServerMode = 'normal' | 'slow' | 'down' | 'refuse' | 'rate_limited';
 
 const deviceSchema = z.strictObject({ deviceId: z.guid() });
 const trialSchema = deviceSchema.extend({ phone: z.string() });
@@ -36,6 +35,8 @@ function createErrorResponse(
 /** The licence server's four routes, with no socket, database or timer. */
 export class InMemoryServer {
   mode: ServerMode = 'normal';
+  /** The reason that mode `refuse` gives for a trial. */
+  trialRefusal: TrialRefusal = 'number_used';
 
   constructor(
     private readonly clock: Clock,
@@ -87,7 +88,7 @@ export class InMemoryServer {
       case 'GET /licence':
         return this.respondWithLicence(z.guid().parse(headers['X-Device-Id']));
       case 'POST /trial':
-        return this.applyGrantRule(grantTrial, trialSchema.parse(body), 'number_used');
+        return this.applyGrantRule(grantTrial, trialSchema.parse(body), this.trialRefusal);
       case 'POST /keys/activate':
         return this.applyGrantRule(grantKey, keySchema.parse(body), 'unknown');
       case 'POST /purchases/verify': {

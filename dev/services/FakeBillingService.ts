@@ -17,12 +17,10 @@ import type { Unsubscribe } from '../../src/services/Unsubscribe';
 import { getBackendTime, type BackendState } from '../server/BackendState';
 import { Emitter } from './Emitter';
 
-export const PURCHASE_OUTCOMES = ['success', 'cancelled', 'pending', 'error'] as const;
-export type PurchaseOutcome = (typeof PURCHASE_OUTCOMES)[number];
+type PurchaseOutcome = 'success' | 'cancelled' | 'pending' | 'error';
 
 /** `error`: every call fails. `unavailable`: the phone has no store. */
-export const STORE_STATES = ['available', 'error', 'unavailable'] as const;
-export type StoreState = (typeof STORE_STATES)[number];
+type StoreState = 'available' | 'error' | 'unavailable';
 
 /** A store whose purchase tokens the in-memory server and the real server's dev entry accept. */
 export class FakeBillingService implements BillingService {

@@ -45,5 +45,10 @@ export function startTrial(phone: string): AppThunk<Promise<GrantOutcome<TrialRe
 }
 
 export function activateKey(key: string): AppThunk<Promise<GrantOutcome<KeyRefusal>>> {
-  return requestGrant(api => api.activateKey(key));
+  return async (dispatch, getState) => {
+    const outcome = await dispatch(requestGrant(api => api.activateKey(key)));
+    // The answer describes the grant that ends last, and a new key's days follow the trial's.
+    const addedNoTime = outcome === 'granted' && selectAccess(getState()).kind === 'trial';
+    return addedNoTime ? 'expired' : outcome;
+  };
 }

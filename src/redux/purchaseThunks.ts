@@ -8,8 +8,8 @@ import { selectPurchaseStatus, setPurchaseStatus, type PurchaseStatus } from './
 import { selectAccess } from './selectors/statusSelectors';
 
 /** After `submitted`, `PurchaseStatus` tells what became of the payment. */
-export type PurchaseOutcome = 'submitted' | 'cancelled' | 'store_error';
-export type RestoreOutcome = 'restored' | 'nothing_to_restore' | 'store_error' | RequestFailure;
+export type PurchaseOutcome = 'subscribed' | 'submitted' | 'cancelled' | 'store_error';
+export type RestoreOutcome = 'subscribed' | 'nothing_to_restore' | 'store_error' | RequestFailure;
 
 type VerificationOutcome = GrantOutcome<PurchaseRefusal>;
 
@@ -46,7 +46,7 @@ function confirmPurchase(purchase: Purchase): AppThunk<Promise<void>> {
     dispatch(setPurchaseStatus('confirming'));
     const outcome = await dispatch(verifyPurchase(purchase));
     // A concurrent attempt may have succeeded while this one was failing.
-    if (isAccepted(getState(), purchase)) return;
+    if (selectPurchaseStatus(getState()) === 'owned') return;
     dispatch(setPurchaseStatus(STATUS_AFTER_VERIFICATION[outcome]));
   };
 }
@@ -91,7 +91,7 @@ export function buySubscription(productId: ProductId): AppThunk<Promise<Purchase
     switch (result.status) {
       case 'success':
         await dispatch(applyPurchases([result.purchase]));
-        return 'submitted';
+        return selectPurchaseStatus(getState()) === 'owned' ? 'subscribed' : 'submitted';
       case 'pending':
         dispatch(setPurchaseStatus('pending'));
         return 'submitted';
@@ -115,7 +115,7 @@ export function restoreSubscription(): AppThunk<Promise<RestoreOutcome>> {
     const outcomes = await Promise.all(
       result.purchases.filter(isPaid).map(purchase => dispatch(verifyPurchase(purchase))),
     );
-    if (outcomes.includes('granted')) return 'restored';
+    if (outcomes.includes('granted')) return 'subscribed';
     if (outcomes.includes('unreachable')) return 'unreachable';
     if (outcomes.includes('rate_limited')) return 'rate_limited';
     await dispatch(applyPurchases(result.purchases.filter(purchase => !isPaid(purchase))));

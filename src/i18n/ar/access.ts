@@ -5,7 +5,7 @@ export const access: ArabicTranslation<typeof english> = {
   title: { withoutAccess: 'فعّل لقطة', withAccess: 'ترخيصك' },
   subtitle: {
     trialAvailable: 'جرّب دواماً كاملاً قبل أن تدفع.',
-    withoutAccess: 'ليعود إلى قبول الطلبات التي تناسبك.',
+    withoutAccess: 'قبول الطلبات يحتاج إلى ترخيص ساري المفعول.',
     withAccess: 'يستطيع لقطة قبول الطلبات المطابقة لشروطك.',
     endingSoon: 'جدّد قبل الانتهاء حتى لا يفوتك طلب مناسب.',
   },
@@ -19,7 +19,7 @@ export const access: ArabicTranslation<typeof english> = {
   },
   kind: { trial: 'اليوم المجاني', key: 'مفتاح الترخيص', subscription: 'الاشتراك' },
   renewsIn: 'يتجدد بعد {{duration}}',
-  period: { ends: 'ينتهي في', renews: 'يتجدد في', ended: 'انتهى في' },
+  period: { ends: 'موعد الانتهاء', renews: 'التجديد القادم', ended: 'انتهى الترخيص' },
   grace: {
     title: 'تعذّر التحقق من ترخيصك',
     message: 'يستمر لقطة في قبول الطلبات إلى أن يتصل بالخادم، وحتى {{time}} كحد أقصى.',
@@ -99,7 +99,7 @@ export const access: ArabicTranslation<typeof english> = {
     support: 'راسل الدعم',
   },
   unchanged: 'لا جديد حتى الآن',
-  link: { key: 'لدي مفتاح', keyHint: 'فعّل مفتاح الترخيص', help: 'تحتاج مساعدة؟' },
+  link: { key: 'لدي مفتاح', keyHint: 'تفعيل مفتاح الترخيص', help: 'تحتاج مساعدة؟' },
   failure: {
     unreachable: {
       title: 'تعذّر الاتصال بالخادم، حاول مرة أخرى',
@@ -109,7 +109,7 @@ export const access: ArabicTranslation<typeof english> = {
   },
   trial: {
     heading: 'جرّب لقطة 24 ساعة',
-    message: 'بلا بطاقة وبلا دفع. يبدأ الوقت فوراً، ففعّله قبل دوامك مباشرة.',
+    message: 'بلا بطاقة وبلا دفع. يُحسب الوقت من الآن، فالأفضل أن تبدأ مع بداية دوامك.',
     label: 'رقم هاتفك',
     placeholder: { JO: '07X XXX XXXX', SA: '05X XXX XXXX' },
     hint: 'رقم أردني أو سعودي',
@@ -142,14 +142,14 @@ export const access: ArabicTranslation<typeof english> = {
   },
   key: {
     heading: 'أدخل مفتاحك',
-    message: 'يتكوّن من 16 حرفاً ورقماً، والشرطات تُضاف تلقائياً.',
+    message: 'اكتبه أو الصقه، وهو من 16 حرفاً ورقماً.',
     label: 'المفتاح',
     placeholder: 'XXXX-XXXX-XXXX-XXXX',
     progress: '{{characterCount}} من {{keyLength}}',
     paste: 'لصق',
     clipboardEmpty: 'انسخ المفتاح أولاً ثم اضغط «لصق»',
     note: 'يعمل المفتاح على هاتف واحد، وتُضاف أيامه بعد يومك المجاني أو مفتاحك السابق.',
-    submit: 'فعّل المفتاح',
+    submit: 'تفعيل المفتاح',
     sending: 'جارٍ التفعيل…',
     error: {
       empty: 'أدخل المفتاح أولاً.',

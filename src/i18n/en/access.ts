@@ -2,7 +2,7 @@ export const access = {
   title: { withoutAccess: 'Get access', withAccess: 'Your access' },
   subtitle: {
     trialAvailable: 'Try a full shift before you pay.',
-    withoutAccess: 'Get back to accepting good rides.',
+    withoutAccess: 'Laqta needs it to accept offers for you.',
     withAccess: 'Laqta can accept offers that match your rules.',
     endingSoon: 'Renew in time, so that you miss no good ride.',
   },
@@ -16,7 +16,7 @@ export const access = {
   },
   kind: { trial: 'Free day', key: 'Licence key', subscription: 'Subscription' },
   renewsIn: 'Renews in {{duration}}',
-  period: { ends: 'Ends', renews: 'Renews', ended: 'Ended' },
+  period: { ends: 'Ends', renews: 'Next renewal', ended: 'Access ended' },
   grace: {
     title: 'Could not check your access',
     message: 'Laqta keeps accepting until it reaches the server, or until {{time}} at the latest.',
@@ -47,8 +47,8 @@ export const access = {
     saving: 'Save {{percent}}%',
     subscribe: 'Subscribe',
     purchasing: 'Waiting for Google Play…',
-    terms: 'Renews until you cancel in Google Play.',
-    startsToday: 'A subscription starts today. Time that you have left is not added to it.',
+    terms: 'Renews until you cancel in Google\u00A0Play.',
+    startsToday: 'It starts today, even if you have time left.',
     loading: 'Loading prices',
     error: { title: 'Could not load the prices', message: 'Check your internet and try again.' },
     unavailable: {
@@ -85,7 +85,7 @@ export const access = {
     restore: 'Restore',
     restoring: 'Restoring…',
     manage: 'Manage subscription',
-    manageHint: 'Payment and renewal, in Google Play',
+    manageHint: 'Opens Google Play',
     manageFailed: 'Could not open Google Play',
   },
   action: {
@@ -100,7 +100,7 @@ export const access = {
   failure: {
     unreachable: {
       title: 'Could not reach the server, try again',
-      message: 'Check that your mobile data or Wi-Fi is working.',
+      message: 'Check your mobile data or Wi-Fi.',
     },
     rate_limited: { title: 'Too many tries', message: 'Wait a minute, then try again.' },
   },
@@ -139,7 +139,7 @@ export const access = {
   },
   key: {
     heading: 'Enter your key',
-    message: 'It has 16 letters and digits. The dashes are added for you.',
+    message: 'Type or paste its 16 letters and digits.',
     label: 'Key',
     placeholder: 'XXXX-XXXX-XXXX-XXXX',
     progress: '{{characterCount}} of {{keyLength}}',
@@ -173,7 +173,7 @@ export const access = {
       key: 'Your key is active',
       subscription: 'You are subscribed',
     },
-    fareMissing: 'One step left: set the fare that you want to accept.',
+    fareMissing: 'One step left: set the fare to accept.',
     setFare: 'Set your fare',
     openHome: 'Go to Home',
   },

@@ -17,14 +17,14 @@ const STATE_PILLS: Record<AccessState, { tone: Tone; icon: IconName }> = {
 
 interface AccessHeadingProps {
   access: Access;
-  isTrialOffered: boolean;
+  isTrialFirst: boolean;
 }
 
-export function AccessHeading({ access, isTrialOffered }: AccessHeadingProps): ReactElement {
+export function AccessHeading({ access, isTrialFirst }: AccessHeadingProps): ReactElement {
   const { t } = useTranslation();
 
   function getSubtitle(): string {
-    if (isTrialOffered) return t('access.subtitle.trialAvailable');
+    if (isTrialFirst) return t('access.subtitle.trialAvailable');
     if (access.state === 'ending_soon') return t('access.subtitle.endingSoon');
     return t(access.isGranted ? 'access.subtitle.withAccess' : 'access.subtitle.withoutAccess');
   }

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
@@ -10,6 +10,7 @@ import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { checkLicence } from '../../redux/licenceThunks';
+import { selectPurchaseStatus } from '../../redux/purchaseSlice';
 import { syncPurchases } from '../../redux/purchaseThunks';
 import { selectAccess } from '../../redux/selectors/statusSelectors';
 import { AccessHeading } from './AccessHeading';
@@ -28,8 +29,11 @@ export function AccessScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const access = useAppSelector(selectAccess);
+  const purchaseStatus = useAppSelector(selectPurchaseStatus);
   const hasUsedTrial = useAppSelector(state => state.licence.hasUsedTrial);
-  const isOnboarding = useAppSelector(state => !state.settings.onboardingCompleted);
+  const onboardingCompleted = useAppSelector(state => state.settings.onboardingCompleted);
+  // Fixed at mount, so that the screen does not change while it slides away.
+  const [isOnboarding] = useState(!onboardingCompleted);
   const hasNewSubscription = useHasNewGrant('subscription');
   const storeActions = useStoreActions();
   const { openTabs } = useFinishAccess();
@@ -40,25 +44,23 @@ export function AccessScreen(): ReactElement {
     void dispatch(syncPurchases());
   }, [dispatch]);
 
-  if (hasNewSubscription || storeActions.lastResult?.outcome === 'restored') {
-    return <GrantSuccess kind="subscription" />;
+  if (access.isGranted) {
+    const hasSubscribed = storeActions.lastResult?.outcome === 'subscribed';
+    if (hasNewSubscription || hasSubscribed) return <GrantSuccess kind="subscription" />;
+    if (isOnboarding) return <GrantSuccess kind={access.kind} />;
   }
 
-  const isTrialOffered = !access.isGranted && !hasUsedTrial;
+  const isTrialAvailable = !access.isGranted && !hasUsedTrial;
+  const isTrialFirst = isTrialAvailable && access.state === 'none' && purchaseStatus === 'none';
   return (
-    <Screen
-      header={isOnboarding ? <OnboardingProgress step="Access" /> : <BackHeader />}
-      footer={
-        isOnboarding &&
-        access.isGranted && <Button label={t('common.continue')} onPress={openTabs} />
-      }
-    >
-      <AccessHeading access={access} isTrialOffered={isTrialOffered} />
+    <Screen header={isOnboarding ? <OnboardingProgress step="Access" /> : <BackHeader />}>
+      <AccessHeading access={access} isTrialFirst={isTrialFirst} />
       <OfflineRow />
       {access.isGranted && <LicenceCard access={access} />}
       <LicenceBanner access={access} />
-      {isTrialOffered && <TrialOfferCard />}
-      <SubscriptionSection access={access} isTrialOffered={isTrialOffered} actions={storeActions} />
+      {isTrialFirst && <TrialOfferCard />}
+      <SubscriptionSection access={access} isTrialFirst={isTrialFirst} actions={storeActions} />
+      {isTrialAvailable && !isTrialFirst && <TrialOfferCard />}
       <RowGroup>
         {hasUsedTrial && !access.isGranted && (
           <ListRow

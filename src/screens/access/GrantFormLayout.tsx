@@ -60,8 +60,15 @@ export function GrantFormLayout<Refusal>({
       header={<BackHeader title={t(`access.kind.${kind}`)} />}
       footer={<Button label={buttonLabel} isLoading={isSending} onPress={submitText} />}
     >
-      {!isKeyboardVisible && <Illustration height={height * ILLUSTRATION_HEIGHT_RATIO} />}
-      <CenteredHeading title={t(`access.${kind}.heading`)} message={t(`access.${kind}.message`)} />
+      {!isKeyboardVisible && (
+        <>
+          <Illustration height={height * ILLUSTRATION_HEIGHT_RATIO} />
+          <CenteredHeading
+            title={t(`access.${kind}.heading`)}
+            message={t(`access.${kind}.message`)}
+          />
+        </>
+      )}
       <OfflineRow isCentered />
       {children}
       {renderBanner()}

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { SuccessIllustration } from '../../components/illustrations/SuccessIllustration';
 import { Screen } from '../../components/Screen';
 import type { GrantKind } from '../../domain/licence/getAccess';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
 import { selectAccess } from '../../redux/selectors/statusSelectors';
@@ -16,14 +17,17 @@ import { useFinishAccess } from './useFinishAccess';
 export function GrantSuccess({ kind }: { kind: GrantKind }): ReactElement {
   const { t } = useTranslation();
   const { device } = useServices();
+  const navigation = useAppNavigation();
   const access = useAppSelector(selectAccess);
   const { isFareSet, openTabs } = useFinishAccess();
   const title = t(`access.success.title.${kind}`);
 
   useEffect(() => {
+    // Access also shows this view while it is behind Free Day or Key Entry.
+    if (!navigation.isFocused()) return;
     device.triggerHaptic('success');
     AccessibilityInfo.announceForAccessibility(title);
-  }, [device, title]);
+  }, [device, navigation, title]);
 
   const buttonLabel = t(isFareSet ? 'access.success.openHome' : 'access.success.setFare');
   return (

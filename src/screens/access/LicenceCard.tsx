@@ -50,7 +50,7 @@ export function LicenceCard({ access }: { access: LicensedAccess }): ReactElemen
         <IconTile icon={KIND_ICONS[access.kind]} tone="onGradient" />
         <View style={styles.texts}>
           <Text variant="bodySmall" color="onPrimary">
-            {t(`access.kind.${access.kind}`)}
+            {t(access.state === 'grace' ? 'access.state.grace' : `access.kind.${access.kind}`)}
           </Text>
           <Text variant="title" color="onPrimary">
             {countdown}

@@ -11,7 +11,7 @@ export function StoreResultBanner({ actions }: { actions: StoreActions }): React
   const { request, outcome } = actions.lastResult;
   switch (outcome) {
     case 'submitted':
-    case 'restored':
+    case 'subscribed':
       return null;
     case 'unreachable':
     case 'rate_limited':

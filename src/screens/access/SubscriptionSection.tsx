@@ -18,21 +18,26 @@ import { useSupportAction } from './useSupportAction';
 
 interface SubscriptionSectionProps {
   access: Access;
-  isTrialOffered: boolean;
+  isTrialFirst: boolean;
   actions: StoreActions;
 }
 
 /** Shows the plans only while there is no subscription or payment, so that nobody pays twice. */
 export function SubscriptionSection({
   access,
-  isTrialOffered,
+  isTrialFirst,
   actions,
 }: SubscriptionSectionProps): ReactElement {
   const { t } = useTranslation();
   const status = useAppSelector(selectPurchaseStatus);
+  const hasAcceptedPurchase = useAppSelector(state => state.licence.acceptedPurchaseToken !== null);
   const supportAction = useSupportAction();
 
-  if (access.kind === 'subscription' && access.isGranted) return <ManageSubscriptionRow />;
+  // The licence names only the grant that ends last, so a long key hides this phone's subscription.
+  const isHiddenByKey = access.kind === 'key' && status === 'owned' && hasAcceptedPurchase;
+  if (access.isGranted && (access.kind === 'subscription' || isHiddenByKey)) {
+    return <ManageSubscriptionRow />;
+  }
 
   if (status === 'pending' || status === 'confirming') {
     return (
@@ -81,7 +86,7 @@ export function SubscriptionSection({
       )}
       <View>
         <SectionTitle
-          title={t(isTrialOffered ? 'access.plans.titleAfterTrial' : 'access.plans.title')}
+          title={t(isTrialFirst ? 'access.plans.titleAfterTrial' : 'access.plans.title')}
         />
         {access.remainingMs > 0 && access.isGranted && (
           <Text variant="caption" color="secondaryText">

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { KeyIllustration } from '../../components/illustrations/KeyIllustration';
 import { showToast } from '../../components/showToast';
@@ -15,9 +15,13 @@ import { useGrantForm } from '../access/useGrantForm';
 import { usePlansAction } from '../access/usePlansAction';
 import { useSupportAction } from '../access/useSupportAction';
 
+/** The window width at which a whole key fits the field's usual text size, at font scale 1. */
+const FULL_SIZE_MIN_WIDTH = 320;
+
 export function KeyEntryScreen(): ReactElement {
   const { t } = useTranslation();
   const { device } = useServices();
+  const { width, fontScale } = useWindowDimensions();
   const plansAction = usePlansAction();
   const supportAction = useSupportAction();
   const form = useGrantForm('key', parseKey, activateKey);
@@ -50,6 +54,7 @@ export function KeyEntryScreen(): ReactElement {
           onSubmitEditing={form.submitText}
           readOnly={status.name === 'sending'}
           error={status.name === 'invalid' ? t(`access.key.error.${status.error}`) : null}
+          textVariant={width / fontScale < FULL_SIZE_MIN_WIDTH ? 'figureSmall' : 'figure'}
           isLeftToRight
           // A Latin keyboard without word composition, which repeats letters in reformatted text.
           keyboardType="visible-password"
