@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
+    paddingVertical: spacing.medium,
     marginBottom: -spacing.medium,
   },
   actionLabel: { flexShrink: 1 },

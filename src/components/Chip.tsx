@@ -30,7 +30,13 @@ export function Chip({
       style={styles.touchTarget}
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
-        <Text variant="label" color={isSelected ? 'onPrimary' : 'text'} isCentered>
+        <Text
+          variant="label"
+          color={isSelected ? 'onPrimary' : 'text'}
+          isCentered
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {label}
         </Text>
       </View>
@@ -41,13 +47,15 @@ export function Chip({
 const useStyles = createUseStyles(({ colors }) => ({
   touchTarget: {
     flexGrow: 1,
+    flexShrink: 1,
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: spacing.extraSmall,
   },
   chip: {
-    padding: spacing.small,
+    paddingHorizontal: spacing.extraSmall,
+    paddingVertical: spacing.small,
     borderRadius: radii.pill,
     borderWidth: borderWidths.regular,
     borderColor: colors.outline,

@@ -6,15 +6,9 @@ import { Text } from './Text';
 
 export function FieldError({ message }: { message: string }): ReactElement {
   return (
-    <View style={styles.row}>
+    <View aria-live="polite" style={styles.row}>
       <Icon name="alert-circle-outline" color="danger" />
-      <Text
-        role="alert"
-        aria-live="polite"
-        variant="bodySmall"
-        color="danger"
-        style={styles.message}
-      >
+      <Text role="alert" variant="bodySmall" color="danger" style={styles.message}>
         {message}
       </Text>
     </View>

@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,7 +23,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const isAboveTabBar = useContext(TabBarLayoutContext) !== undefined;
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingBottom: isAboveTabBar ? 0 : insets.bottom,

@@ -53,26 +53,29 @@ export function TextField({
         style={[styles.box, isFocused && styles.focusedBox, isInvalid && styles.invalidBox]}
       >
         {leading}
-        <TextInput
-          aria-label={label}
-          placeholderTextColor={colors.secondaryText}
-          cursorColor={colors.accent}
-          underlineColorAndroid="transparent"
-          disableFullscreenUI
-          {...inputProps}
-          onFocus={event => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={event => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          style={[
-            styles.input,
-            { fontFamily, fontSize, textAlign: direction === 'rtl' ? 'right' : 'left' },
-          ]}
-        />
+        {/* In a right-to-left input, a half-typed `2.` is displayed as `.2`. */}
+        <DirectionView direction="ltr" style={styles.inputFrame}>
+          <TextInput
+            aria-label={label}
+            placeholderTextColor={colors.secondaryText}
+            cursorColor={colors.accent}
+            underlineColorAndroid="transparent"
+            disableFullscreenUI
+            {...inputProps}
+            onFocus={event => {
+              setIsFocused(true);
+              onFocus?.(event);
+            }}
+            onBlur={event => {
+              setIsFocused(false);
+              onBlur?.(event);
+            }}
+            style={[
+              styles.input,
+              { fontFamily, fontSize, textAlign: direction === 'rtl' ? 'right' : 'left' },
+            ]}
+          />
+        </DirectionView>
         {trailing}
       </DirectionView>
       {error ? <FieldError message={error} /> : null}
@@ -99,10 +102,9 @@ const useStyles = createUseStyles(({ colors }) => ({
     borderColor: colors.accent,
   },
   invalidBox: { borderColor: colors.danger },
+  inputFrame: { flex: 1, alignSelf: 'stretch' },
   input: {
-    flex: 1,
-    minWidth: 0,
-    alignSelf: 'stretch',
+    flexGrow: 1,
     padding: 0,
     color: colors.text,
     outlineStyle: 'solid',

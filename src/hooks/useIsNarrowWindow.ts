@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { sizes } from '../theme';
 
 /** Whether the window is narrow for its text: a small phone, or a large font scale. */
-export function useIsNarrowWindow(): boolean {
+export function useIsNarrowWindow(minWidth: number = sizes.narrowWindow): boolean {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < sizes.narrowWindow;
+  return width / fontScale < minWidth;
 }

@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../domain/time';
 
 /**
  * `5 min`, `3 hours` or `23 days`: the largest whole unit, rounded down, and at least a minute.
- * The Arabic is in the genitive case, so it must follow a preposition.
+ * The Arabic is in the genitive case, so it cannot stand alone.
  */
 export function formatDuration(t: TFunction, durationMs: number): string {
   const countUnits = (unitMs: number): number => Math.max(Math.floor(durationMs / unitMs), 1);

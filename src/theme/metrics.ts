@@ -20,7 +20,7 @@ export const sizes = {
   field: 56,
   powerButton: 56,
   progressTrack: 8,
-  narrowWindow: 380,
+  narrowWindow: 360,
   maxDialogWidth: 360,
   maxContentWidth: 480,
 } as const;

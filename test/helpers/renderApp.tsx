@@ -5,6 +5,9 @@ import type { HeadlessApp } from '../../dev/startHeadlessApp';
 import { App } from '../../src/App';
 import { startTestApp } from './startTestApp';
 
+// Navigators and charts start timers that would otherwise fire outside `act`, or after the test.
+jest.useFakeTimers();
+
 /** Runs `action`, then the promise callbacks and renders that follow it. */
 export async function actAndFlush(action: () => unknown = () => undefined) {
   await act(async () => {

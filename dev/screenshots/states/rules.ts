@@ -36,11 +36,15 @@ export const rulesStates: ScreenState[] = [
   },
   { name: 'minimum', driver: {}, act: ({ press }) => press('tab-Rules') },
   createState('any-fare', ({ press, t }) => press(t('rules.fare.mode.any'))),
-  createState('typing', ({ typeText, t }) => typeText(t('rules.fare.from'), '3')),
+  createState('typing', ({ typeText, t }) => typeText(t('rules.fare.from'), '3.')),
   createState('interrupted', async context => {
     await context.typeText(context.t('rules.fare.from'), '1');
     await showPendingOffer(context);
     await context.services.clock.advanceTime(500);
+  }),
+  createState('left-invalid', async ({ typeText, press, t }) => {
+    await typeText(t('rules.fare.from'), '0');
+    await press('tab-Home');
   }),
   ...Object.entries(INVALID_FARES).map(([name, text]) =>
     createState(name, ({ typeText, t }) => typeText(t('rules.fare.from'), text)),

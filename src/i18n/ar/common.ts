@@ -25,7 +25,7 @@ export const common: ArabicTranslation<typeof english> = {
     dateAndTime: '{{date}}، {{time}}',
     weekdayAndDate: '{{weekday}}، {{date}}',
   },
-  // The duals are genitive, because a duration always follows a preposition.
+  // The duals are genitive, as after a preposition. Drivers also say them so after «باقي».
   duration: {
     minutes_zero: '{{count}} دقيقة',
     minutes_one: 'دقيقة',
@@ -47,6 +47,6 @@ export const common: ArabicTranslation<typeof english> = {
     days_other: '{{count}} يوم',
     ago: 'قبل {{duration}}',
     justNow: 'قبل لحظات',
-    remaining: 'ينتهي بعد {{duration}}',
+    remaining: 'باقي {{duration}}',
   },
 };

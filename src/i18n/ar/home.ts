@@ -14,10 +14,9 @@ export const home: ArabicTranslation<typeof english> = {
   },
   todayFares: 'أجور اليوم المقبولة',
   masterSwitch: {
-    label: 'قبول الطلبات تلقائياً',
-    accepting: 'يقبل الطلبات المطابقة لشروطك',
-    missing: 'بعض الطلبات تفوتك',
-    stopped: 'لا تُقبل أي طلبات الآن',
+    label: 'القبول التلقائي',
+    running: 'يقبل ما يطابق شروطك',
+    paused: 'لا تُقبل أي طلبات الآن',
   },
   source: {
     letter: { A: 'أ', B: 'ب' },
@@ -29,7 +28,7 @@ export const home: ArabicTranslation<typeof english> = {
     title: 'إيقاف مؤقت بعد كل رحلة مقبولة؟',
     message:
       'مع تشغيل تطبيقين قد تُقبل لك رحلتان في وقت واحد. يستطيع لقطة أن يتوقف بعد كل رحلة حتى تستأنفه.',
-    confirm: 'نعم، أوقفه',
+    confirm: 'نعم',
     decline: 'لا، شكراً',
   },
   rule: { fare: 'الأجرة', pickup: 'الوصول' },

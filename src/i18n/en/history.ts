@@ -46,7 +46,7 @@ export const history = {
     },
     action: {
       Rules: 'Change your rules',
-      Home: 'Check the switches on Home',
+      Home: 'Check your switches',
       Access: 'See your access',
       Capture: 'Capture an offer screen',
       Support: 'Message support',

@@ -11,10 +11,9 @@ export const home = {
   },
   todayFares: 'Accepted fares today',
   masterSwitch: {
-    label: 'Accept offers automatically',
-    accepting: 'Accepting matching offers',
-    missing: 'Some offers are being missed',
-    stopped: 'No offers are being accepted',
+    label: 'Auto-accept',
+    running: 'Accepting matching offers',
+    paused: 'No offers are being accepted',
   },
   source: {
     letter: { A: 'A', B: 'B' },

@@ -67,7 +67,7 @@ export const status = {
     ending_soon: { title: 'Your access ends soon', message: 'Tap to keep accepting offers.' },
     grace: {
       title: 'Your access needs renewing',
-      message: 'Laqta keeps accepting for less than a day. Tap to renew.',
+      message: 'Accepting stops within a day. Tap to renew.',
     },
   },
 };

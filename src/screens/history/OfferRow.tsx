@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { AddressLine } from '../../components/offer/AddressLine';
 import { Amount } from '../../components/offer/Amount';
 import { getDisplayedResult, OUTCOME_STYLES } from '../../components/offer/displayedOutcome';
 import { ROUTE_STOPS, RouteMarker } from '../../components/offer/RouteMarker';
@@ -49,13 +50,7 @@ export const OfferRow = memo(function OfferRow({
           {ROUTE_STOPS.map(stop => (
             <View key={stop} style={styles.line}>
               <RouteMarker stop={stop} size="small" />
-              <Text
-                color={offer[stop] ? 'text' : 'secondaryText'}
-                numberOfLines={1}
-                style={styles.fill}
-              >
-                {offer[stop] || t('offer.notShown')}
-              </Text>
+              <AddressLine address={offer[stop]} />
             </View>
           ))}
         </View>

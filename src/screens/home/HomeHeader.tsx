@@ -14,6 +14,9 @@ import type { RootState } from '../../redux/AppStore';
 import { spacing } from '../../theme';
 import { AccessPill } from './AccessPill';
 
+/** In a narrower window, two pills do not fit between the mark and the settings button. */
+const MIN_SINGLE_ROW_WIDTH = 380;
+
 function selectDayPeriod({ device }: RootState): 'morning' | 'afternoon' | 'evening' {
   const hour = new Date(device.time).getHours();
   if (hour < 4 || hour >= 17) return 'evening';
@@ -23,7 +26,7 @@ function selectDayPeriod({ device }: RootState): 'morning' | 'afternoon' | 'even
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isNarrow = useIsNarrowWindow();
+  const isNarrow = useIsNarrowWindow(MIN_SINGLE_ROW_WIDTH);
   const dayPeriod = useVisibleSelector(selectDayPeriod);
   // Without consent the service reads nothing, even if it is switched on.
   const serviceState = useAppSelector(({ settings, device }) =>
@@ -64,7 +67,7 @@ export function HomeHeader(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.small },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.medium },
   texts: { flex: 1, alignSelf: 'center' },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.extraSmall },
 });

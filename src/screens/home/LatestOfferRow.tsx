@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconTile } from '../../components/IconTile';
+import { AddressLine } from '../../components/offer/AddressLine';
 import { Amount } from '../../components/offer/Amount';
 import { getDisplayedResult, OUTCOME_STYLES } from '../../components/offer/displayedOutcome';
 import { Text } from '../../components/Text';
@@ -32,9 +33,7 @@ export function LatestOfferRow({ offer }: { offer: Offer }): ReactElement {
     >
       <IconTile {...OUTCOME_STYLES[outcome]} size="small" />
       <View style={styles.texts}>
-        <Text numberOfLines={1} color={offer.pickup ? 'text' : 'secondaryText'}>
-          {offer.pickup || t('offer.notShown')}
-        </Text>
+        <AddressLine address={offer.pickup} />
         <Text variant="caption" color="secondaryText">{`${time} · ${result}`}</Text>
       </View>
       <Amount

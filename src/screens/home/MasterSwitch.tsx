@@ -2,28 +2,27 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STATUS_STYLES } from '../../components/statusStyles';
 import { SwitchRow } from '../../components/SwitchRow';
-import type { Status } from '../../domain/status/Status';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useSetRunning } from '../../hooks/useSetRunning';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { selectStatus } from '../../redux/selectors/statusSelectors';
-
-function getSubtitleKey(status: Status): 'accepting' | 'missing' | 'stopped' {
-  if (status === 'running') return 'accepting';
-  return status === 'app_unreadable' ? 'missing' : 'stopped';
-}
 
 export function MasterSwitch(): ReactElement {
   const { t } = useTranslation();
   const status = useVisibleSelector(selectStatus);
   const isRunning = useAppSelector(state => state.settings.running);
   const setRunning = useSetRunning();
+  const statusName = t(`status.name.${status}`);
+  // A problem is not the title, because "Service off" beside a switch would read as its label.
+  const texts =
+    status === 'running' || status === 'paused'
+      ? { title: statusName, subtitle: t(`home.masterSwitch.${status}`) }
+      : { title: t('home.masterSwitch.label'), subtitle: statusName };
   return (
     <SwitchRow
       {...STATUS_STYLES[status]}
+      {...texts}
       label={t('home.masterSwitch.label')}
-      title={t(`status.name.${status}`)}
-      subtitle={t(`home.masterSwitch.${getSubtitleKey(status)}`)}
       isOn={isRunning}
       onChange={setRunning}
     />

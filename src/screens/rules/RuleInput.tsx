@@ -3,8 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import type { TextVariant } from '../../theme';
 import type { RuleField } from './RuleEditor';
 import type { RuleEditing } from './useRuleEditor';
+
+/** Longer text needs a smaller size to fit one of two fields side by side. */
+const MAX_FULL_SIZE_LENGTH = 5;
+
+function getTextVariant(text: string, isNarrow: boolean): TextVariant {
+  if (text.length > MAX_FULL_SIZE_LENGTH) return isNarrow ? 'figureSmall' : 'figure';
+  return isNarrow ? 'figure' : 'title';
+}
 
 interface RuleInputProps extends RuleEditing {
   field: RuleField;
@@ -30,7 +39,7 @@ export function RuleInput({
         isLabelHidden={isPickupLimit}
         value={draft.form[field]}
         isInvalid={isInvalid}
-        textVariant={isNarrow ? 'figure' : 'title'}
+        textVariant={getTextVariant(draft.form[field], isNarrow)}
         inputMode={isPickupLimit ? 'numeric' : 'decimal'}
         enterKeyHint="done"
         autoComplete="off"

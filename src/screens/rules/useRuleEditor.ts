@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useState, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppState } from 'react-native';
+import { AppState, Keyboard } from 'react-native';
 import { showToast } from '../../components/showToast';
 import { isRuleComplete } from '../../domain/rule/Rule';
 import { useAppStore } from '../../hooks/useAppStore';
@@ -21,6 +21,11 @@ export function useRuleEditor(): RuleEditing {
   const [editor] = useState(() => new RuleEditor(store, services));
   const draft = useSyncExternalStore(editor.addListener, editor.getDraft);
 
+  // Further keystrokes must not be appended to the restored value.
+  useEffect(() => {
+    if (draft.phase === 'interrupted') Keyboard.dismiss();
+  }, [draft.phase]);
+
   useFocusEffect(
     useCallback(() => {
       const subscription = AppState.addEventListener('change', appState => {
@@ -32,6 +37,7 @@ export function useRuleEditor(): RuleEditing {
         editor.finishTyping();
         const isInvalid = editor.getDraft().phase === 'invalid';
         editor.resetForm('clean');
+        Keyboard.dismiss();
         // Home's banner already reports an incomplete rule.
         if (!isRuleComplete(store.getState().rule)) return;
         if (isInvalid) showToast('error', t('rules.toast.discarded'));

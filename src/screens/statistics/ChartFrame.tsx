@@ -13,6 +13,7 @@ export const PLAIN_BAR_CHART_PROPS: BarChartPropsType = {
   yAxisThickness: 0,
   yAxisLabelWidth: 0,
   yAxisExtraHeight: 0,
+  initialSpacing: 0,
   endSpacing: 0,
 };
 

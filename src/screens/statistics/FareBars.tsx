@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import type { FareBucket } from '../../domain/statistics/computeFareBuckets';
 import { useDirection } from '../../hooks/useDirection';
@@ -9,8 +9,6 @@ import { ChartFrame, PLAIN_BAR_CHART_PROPS } from './ChartFrame';
 
 const MAX_BAR_HEIGHT = 104;
 const MIN_BAR_HEIGHT = 4;
-/** gifted-charts leaves this much space above the highest bar. */
-const CHART_TOP_INSET = 10;
 /** The share of a bucket's width that its bar covers. */
 const BAR_WIDTH_RATIO = 0.6;
 
@@ -36,22 +34,23 @@ export function FareBars({ buckets, bestBucket }: FareBarsProps): ReactElement {
     const bucketWidth = width / buckets.length;
     const barWidth = bucketWidth * BAR_WIDTH_RATIO;
     return (
-      <BarChart
-        {...PLAIN_BAR_CHART_PROPS}
-        data={isRightToLeft ? bars.reverse() : bars}
-        maxValue={bestBucket.totalFare}
-        width={width}
-        height={MAX_BAR_HEIGHT}
-        minHeight={MIN_BAR_HEIGHT}
-        barWidth={barWidth}
-        barBorderRadius={Math.min(barWidth / 2, radii.small)}
-        spacing={bucketWidth - barWidth}
-        initialSpacing={(bucketWidth - barWidth) / 2}
-      />
+      <View style={{ paddingStart: (bucketWidth - barWidth) / 2 }}>
+        <BarChart
+          {...PLAIN_BAR_CHART_PROPS}
+          data={isRightToLeft ? bars.reverse() : bars}
+          maxValue={bestBucket.totalFare}
+          width={width}
+          height={MAX_BAR_HEIGHT}
+          minHeight={MIN_BAR_HEIGHT}
+          barWidth={barWidth}
+          barBorderRadius={Math.min(barWidth / 2, radii.small)}
+          spacing={bucketWidth - barWidth}
+        />
+      </View>
     );
   }
 
   return <ChartFrame style={styles.frame} renderChart={renderChart} />;
 }
 
-const styles = StyleSheet.create({ frame: { height: CHART_TOP_INSET + MAX_BAR_HEIGHT } });
+const styles = StyleSheet.create({ frame: { height: MAX_BAR_HEIGHT } });

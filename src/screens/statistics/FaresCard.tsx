@@ -44,14 +44,14 @@ export function FaresCard({ period }: { period: Period }): ReactElement | null {
     .map(({ time, fare }) => `${time}: ${fare}`)
     .join('; ');
   return (
-    <Card style={styles.stack}>
+    <Card>
       <View>
         <SectionTitle title={t(`statistics.chart.${unit}.title`)} />
         <Text variant="caption" color="secondaryText">
           {t(`statistics.chart.${unit}.best`, formatBucket(bestBucket))}
         </Text>
       </View>
-      <View accessible role="img" aria-label={chartLabel} style={styles.stack}>
+      <View accessible role="img" aria-label={chartLabel} style={styles.chart}>
         <FareBars buckets={buckets} bestBucket={bestBucket} />
         <TimeAxis buckets={buckets} period={period} />
       </View>
@@ -59,4 +59,4 @@ export function FaresCard({ period }: { period: Period }): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ stack: { gap: spacing.extraSmall } });
+const styles = StyleSheet.create({ chart: { gap: spacing.extraSmall } });

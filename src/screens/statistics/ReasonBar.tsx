@@ -6,7 +6,7 @@ import { radii, sizes } from '../../theme';
 import { ChartFrame, PLAIN_BAR_CHART_PROPS } from './ChartFrame';
 
 /** Cancels the space that a horizontal chart reserves for axis labels, even hidden ones. */
-const AXIS_LABEL_OFFSET = { shiftX: -25, shiftY: -27 };
+const AXIS_LABEL_OFFSET = { shiftX: -65, shiftY: -27 };
 
 interface ReasonBarProps {
   value: number;
@@ -32,7 +32,6 @@ export function ReasonBar({ value, maxValue, color }: ReasonBarProps): ReactElem
           height={sizes.progressTrack}
           barWidth={sizes.progressTrack}
           barBorderRadius={sizes.progressTrack / 2}
-          initialSpacing={0}
           spacing={0}
         />
       )}

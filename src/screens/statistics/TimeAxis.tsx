@@ -4,6 +4,7 @@ import { Text } from '../../components/Text';
 import type { Language } from '../../domain/settings/Settings';
 import type { FareBucket } from '../../domain/statistics/computeFareBuckets';
 import type { Period } from '../../domain/statistics/period';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useLanguage } from '../../hooks/useLanguage';
 import { formatShortDate, formatShortWeekday, formatTime } from '../../i18n/dateFormat';
 
@@ -18,6 +19,12 @@ const AXIS_FORMATS: Record<Period, AxisFormat> = {
   last30Days: { bucketsPerLabel: 8, formatLabel: formatShortDate },
 };
 
+/** Eight weekday names do not fit a narrow window. */
+const NARROW_WEEK_FORMAT: AxisFormat = {
+  bucketsPerLabel: 1,
+  formatLabel: (_language, time) => String(new Date(time).getDate()),
+};
+
 interface TimeAxisProps {
   buckets: FareBucket[];
   period: Period;
@@ -26,7 +33,8 @@ interface TimeAxisProps {
 /** A label that spans several buckets starts under the first, which it names. */
 export function TimeAxis({ buckets, period }: TimeAxisProps): ReactElement {
   const language = useLanguage();
-  const { bucketsPerLabel, formatLabel } = AXIS_FORMATS[period];
+  const isNarrowWeek = useIsNarrowWindow() && period === 'last7Days';
+  const { bucketsPerLabel, formatLabel } = isNarrowWeek ? NARROW_WEEK_FORMAT : AXIS_FORMATS[period];
   return (
     <View style={styles.axis}>
       {buckets.map(

@@ -1,0 +1,46 @@
+import { screen } from '@testing-library/react-native';
+import { actAndFlush, pressControl, renderDriverApp } from '../../../test/helpers/renderApp';
+import { HOUR_MS } from '../../domain/time';
+
+test.each([
+  ['areNotificationsEnabled', /Notifications are off/],
+  ['isBatteryExempt', /Battery saving can stop Laqta/],
+] as const)('leads to Setup when %s is false', async (permission, warning) => {
+  const { services } = await renderDriverApp();
+  services.permissions[permission] = false;
+  await actAndFlush(() => services.device.enterForeground());
+
+  await pressControl('button', warning);
+
+  expect(screen.getByText('Set up your phone')).toBeOnTheScreen();
+});
+
+test.each([
+  [5, 'Your access ends soon'],
+  [-5, 'Your access needs renewing'],
+])('warns when the licence has %i hours left', async (hourCount, expectedTitle) => {
+  await renderDriverApp({ licence: { remainingMs: hourCount * HOUR_MS } });
+
+  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+});
+
+test('warns of a missing app only if it is switched on', async () => {
+  const { services } = await renderDriverApp({ settings: { appBEnabled: false } });
+  services.accessibility.installedApps = [];
+
+  await actAndFlush(() => services.device.enterForeground());
+
+  expect(screen.getByText('Driver App A is not installed')).toBeOnTheScreen();
+  expect(screen.queryByText('Driver App B is not installed')).toBeNull();
+});
+
+test('removes the storage warning when its retry succeeds', async () => {
+  const { services } = await renderDriverApp();
+  services.storage.shouldFailWrite = () => true;
+  await pressControl('button', 'Pause');
+  services.storage.shouldFailWrite = () => false;
+
+  await pressControl('button', /Could not save to this phone/);
+
+  expect(screen.queryByText('Could not save to this phone')).toBeNull();
+});
