@@ -1,3 +1,4 @@
+import { get } from 'node:http';
 import { parseArgs } from 'node:util';
 import { getBundleUrl, PREVIEW_URL } from './previewAddress';
 import { startPreview } from './startPreview';
@@ -7,8 +8,15 @@ async function runPreview(): Promise<void> {
   await startPreview(values.server);
   console.log(`Open ${PREVIEW_URL} (the first build takes a minute or two)`);
 
-  const response = await fetch(getBundleUrl('dev/index'), { method: 'HEAD' });
-  if (response.ok) console.log(`Laqta is ready at ${PREVIEW_URL}`);
+  // Metro builds on the first request. Unlike `fetch`, `get` waits for however long that takes.
+  get(getBundleUrl('dev/index'), response => {
+    response.resume();
+    if (response.statusCode === 200) console.log(`Laqta is ready at ${PREVIEW_URL}`);
+  });
 }
 
-void runPreview();
+runPreview().catch((error: unknown) => {
+  console.error(`Cannot start the preview at ${PREVIEW_URL} (${String(error)}).`);
+  console.error('PREVIEW_PORT selects another port.');
+  process.exitCode = 1;
+});

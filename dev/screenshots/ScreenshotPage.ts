@@ -1,5 +1,6 @@
 import path from 'node:path';
 import type { Browser, Page } from '@playwright/test';
+import type { Language } from '../../src/domain/settings/Settings';
 import { collectConsoleProblems } from '../preview/collectConsoleProblems';
 import { getBundleUrl, PREVIEW_URL } from '../preview/previewAddress';
 import type { StateSummary, UserAction } from './bridge';
@@ -7,7 +8,8 @@ import type { Options, Variant } from './parseOptions';
 import { performUserAction } from './performUserAction';
 
 const PHONE_URL = `${PREVIEW_URL}/phone.html`;
-const ACTION_TIMEOUT_MS = 20_000;
+const ACTION_TIMEOUT_MS = 15_000;
+const NAVIGATION_TIMEOUT_MS = 60_000;
 
 /** Returns a blob URL, so that each picture skips Metro and an edit cannot change a run midway. */
 async function downloadBundle(ownerPage: Page): Promise<string> {
@@ -40,6 +42,7 @@ export class ScreenshotPage {
     const bundleUrl = await downloadBundle(await context.newPage());
     const page = await context.newPage();
     page.setDefaultTimeout(ACTION_TIMEOUT_MS);
+    page.setDefaultNavigationTimeout(NAVIGATION_TIMEOUT_MS);
     await page.exposeFunction('performUserAction', (action: UserAction) =>
       performUserAction(page, action),
     );
@@ -51,23 +54,30 @@ export class ScreenshotPage {
     return this.page.evaluate(() => window.listStates());
   }
 
-  /** A state that fails is also saved, to show how far it got. */
-  async saveScreenshot(state: StateSummary, variant: Variant): Promise<void> {
-    const { viewport, outputDirectory } = this.options;
+  /**
+   * Starts the app once for all selected colour schemes of `language`. A state that fails is also
+   * saved, to show how far it got.
+   */
+  async saveScreenshots(state: StateSummary, language: Language): Promise<void> {
+    const { viewport } = this.options;
+    const variants = this.options.variants.filter(variant => variant.language === language);
     await this.page.setViewportSize({ ...viewport, height: state.windowHeight ?? viewport.height });
-    await this.page.emulateMedia({ colorScheme: variant.colorScheme });
+    await this.page.emulateMedia({ colorScheme: variants[0]?.colorScheme });
     await this.loadBundle();
     try {
-      await this.page.evaluate(([stateId, language]) => window.showState(stateId, language), [
-        state.id,
-        variant.language,
-      ] as const);
+      await this.page.evaluate(args => window.showState(...args), [state.id, language] as const);
     } finally {
-      await this.page.screenshot({
-        path: path.join(outputDirectory, variant.name, `${state.id}.png`),
-      });
+      for (const variant of variants) await this.saveScreenshot(state, variant);
       this.assertNoConsoleErrors();
     }
+  }
+
+  private async saveScreenshot(state: StateSummary, variant: Variant): Promise<void> {
+    const filePath = path.join(this.options.outputDirectory, variant.name, `${state.id}.png`);
+    await this.page.emulateMedia({ colorScheme: variant.colorScheme });
+    await this.page.evaluate(() => window.waitUntilStable());
+    await this.page.screenshot({ path: filePath, animations: 'disabled' });
+    console.log(filePath);
   }
 
   private async loadBundle(): Promise<void> {

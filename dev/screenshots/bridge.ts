@@ -17,6 +17,7 @@ declare global {
   interface Window {
     listStates: () => StateSummary[];
     showState: (stateId: string, language: Language) => Promise<void>;
+    waitUntilStable: () => Promise<void>;
     performUserAction: (action: UserAction) => Promise<void>;
   }
 }

@@ -1,5 +1,6 @@
 import { showState } from './showState';
 import { STATES_BY_SCREEN } from './states';
+import { waitUntilStable } from './waitUntilStable';
 
 const states = Object.entries(STATES_BY_SCREEN).flatMap(([screen, screenStates]) =>
   screenStates.map(state => ({
@@ -17,3 +18,5 @@ window.showState = (stateId, language) => {
   if (!state || duplicate) throw new Error(`stateId=${stateId} must name exactly one state`);
   return showState(state, language);
 };
+
+window.waitUntilStable = waitUntilStable;

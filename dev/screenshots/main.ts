@@ -1,9 +1,15 @@
 import { chromium, type Browser } from '@playwright/test';
+import type { Language } from '../../src/domain/settings/Settings';
 import { getChromiumOptions } from '../preview/getChromiumOptions';
 import { PREVIEW_URL } from '../preview/previewAddress';
 import { filterByName } from './filterByName';
 import { parseOptions, USAGE, type Options } from './parseOptions';
 import { ScreenshotPage } from './ScreenshotPage';
+
+interface StateResult {
+  label: string;
+  hasFailed: boolean;
+}
 
 function reportFailure(error: unknown): void {
   console.error(error instanceof Error ? error.message : error);
@@ -18,32 +24,46 @@ async function ensurePreview(): Promise<void> {
   await startPreview();
 }
 
-async function saveScreenshots(browser: Browser, options: Options): Promise<void> {
+/** Returns one result for each selected state. */
+async function saveLanguageScreenshots(
+  browser: Browser,
+  options: Options,
+  language: Language,
+): Promise<StateResult[]> {
   const page = await ScreenshotPage.open(browser, options);
   const states = filterByName(await page.listStates(), options.stateFilters, ({ id, screen }) => [
     screen,
     id,
     `${id}.png`,
   ]);
-  const startTime = performance.now();
-  let failureCount = 0;
-
+  const results: StateResult[] = [];
   for (const state of states) {
-    for (const variant of options.variants) {
-      const filePath = `${options.outputDirectory}/${variant.name}/${state.id}.png`;
-      try {
-        await page.saveScreenshot(state, variant);
-        console.log(filePath);
-      } catch (error) {
-        failureCount += 1;
-        console.error(`FAILED ${filePath}`);
-        reportFailure(error);
-      }
+    const label = `${state.id} (${language})`;
+    try {
+      await page.saveScreenshots(state, language);
+      results.push({ label, hasFailed: false });
+    } catch (error) {
+      console.error(`FAILED ${label}`);
+      reportFailure(error);
+      results.push({ label, hasFailed: true });
     }
   }
-  const seconds = ((performance.now() - startTime) / 1000).toFixed(1);
-  const screenshotCount = states.length * options.variants.length;
-  console.log(`${screenshotCount} screenshots in ${seconds} s, ${failureCount} failed`);
+  return results;
+}
+
+async function saveScreenshots(browser: Browser, options: Options): Promise<void> {
+  const startTime = performance.now();
+  const languages = [...new Set(options.variants.map(({ language }) => language))];
+  const resultsByLanguage = await Promise.all(
+    languages.map(language => saveLanguageScreenshots(browser, options, language)),
+  );
+  const stateCount = resultsByLanguage[0]?.length ?? 0;
+  const seconds = Math.round((performance.now() - startTime) / 1000);
+  console.log(`${stateCount} states × ${options.variants.length} variants in ${seconds} s`);
+
+  const failures = resultsByLanguage.flat().filter(({ hasFailed }) => hasFailed);
+  if (failures.length > 0)
+    console.error(`Failed: ${failures.map(({ label }) => label).join(', ')}`);
 }
 
 async function runCommand(): Promise<void> {

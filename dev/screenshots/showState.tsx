@@ -43,9 +43,9 @@ export async function showState(state: ScreenState, language: Language): Promise
   const { store } = await startHeadlessApp(services);
   AppRegistry.registerComponent(appName, () => () => <App store={store} services={services} />);
   mountApp();
-  await waitUntilStable();
   if (!state.act) return;
 
+  await waitUntilStable();
   await state.act({
     ...context,
     store,
@@ -56,5 +56,4 @@ export async function showState(state: ScreenState, language: Language): Promise
     scrollTo: target => performAction({ type: 'scrollTo', target }),
     waitFor: target => performAction({ type: 'waitFor', target }),
   });
-  await waitUntilStable();
 }
