@@ -139,9 +139,10 @@ code {
 /* Fixed, so that it is seen even when the panel is below the phone. */
 .prompt {
   position: fixed;
-  inset: auto 0 12px;
+  inset: 0;
   width: min(360px, 100% - 24px);
-  margin-inline: auto;
+  height: fit-content;
+  margin: auto;
   padding: 14px 16px;
   border: 2px solid var(--accent);
   box-shadow: 0 0 0 100vmax rgb(11 19 32 / 45%);
