@@ -60,6 +60,15 @@ describe('clearHistory', () => {
     expect([...services.storage.values.values()].join()).not.toMatch(/rainbow/i);
   });
 
+  test('does not store a cleared address again with the next offer', async () => {
+    const app = await startWithAcceptedOffer();
+    await app.store.dispatch(clearHistory());
+
+    await sendOffer(app, { fare: 5 });
+
+    expect([...app.services.storage.values.values()].join()).not.toMatch(/rainbow/i);
+  });
+
   test('cancels the ride notifications', async () => {
     const { store, services } = await startWithAcceptedOffer();
 

@@ -1,5 +1,5 @@
 import { containsText, type ScreenText, type TreeNode } from './collectTexts';
-import { isAddressLabel, listFreeTexts } from './findAddresses';
+import { findAddresses, isAddressLabel, listFreeTexts } from './findAddresses';
 import type { Phrase } from './readPhrases';
 
 /** The label's node or its nearest clickable ancestor, unless a node on that path is disabled. */
@@ -11,18 +11,18 @@ function findEnabledControl(label: ScreenText): TreeNode | null {
   return null;
 }
 
-/** A button may have one line of its own under the label; more than that are addresses. */
-function containsAddresses(control: TreeNode, card: Phrase[]): boolean {
-  const freeTexts = listFreeTexts(card).filter(({ screenText }) => !screenText.isDescription);
-  const innerCount = freeTexts.filter(({ screenText }) => containsText(control, screenText)).length;
-  return innerCount > 1 || (innerCount === 1 && freeTexts.length === 1);
+/** A button may have one line of its own, provided that both addresses are outside it. */
+function containsAddress(innerPhrases: Phrase[], card: Phrase[]): boolean {
+  const lines = listFreeTexts(innerPhrases).filter(({ screenText }) => !screenText.isDescription);
+  if (lines.length !== 1) return lines.length > 1;
+  return findAddresses(card.filter(phrase => !innerPhrases.includes(phrase))).destination === '';
 }
 
 function containsOfferDetails(control: TreeNode, card: Phrase[]): boolean {
   const innerPhrases = card.filter(({ screenText }) => containsText(control, screenText));
   return (
     innerPhrases.some(phrase => phrase.wording.quantities.length > 0 || isAddressLabel(phrase)) ||
-    (innerPhrases.length > 0 && containsAddresses(control, card))
+    containsAddress(innerPhrases, card)
   );
 }
 

@@ -26,12 +26,12 @@ function hasQuantity(phrases: Phrase[], predicate: QuantityPredicate): boolean {
   return phrases.some(({ wording }) => wording.quantities.some(predicate));
 }
 
-/** Returns `null` unless all candidates agree. An ambiguous one is `NaN`, which agrees with none. */
+/** Returns `null` unless all candidates have the same, unambiguous value. */
 function findUniqueQuantity(card: Phrase[], isCandidate: QuantityPredicate): QuantityMatch | null {
   const phrases = card.filter(({ wording }) => wording.quantities.some(isCandidate));
   const candidates = phrases.flatMap(({ wording }) => wording.quantities.filter(isCandidate));
-  const value = candidates[0]?.value;
-  const isUnique = value !== undefined && candidates.every(other => other.value === value);
+  const value = candidates[0]?.value ?? NaN;
+  const isUnique = !Number.isNaN(value) && candidates.every(other => other.value === value);
   return isUnique ? { value, phrases } : null;
 }
 

@@ -55,6 +55,10 @@ test.each([
   ],
   ['a label without a clickable node', [...DETAILS, 'Accept']],
   ['two accept buttons', [...DETAILS, createButton('Accept'), createButton('قبول')]],
+  [
+    'a control that holds the only address',
+    ['Comfort', 'JOD 3', '4 min', createClickableGroup('Taj Mall', 'Accept')],
+  ],
   ['a clickable card', [createClickableGroup(...DETAILS, 'Accept')]],
   ['a control that holds the fare', ['4 min', createClickableGroup('JOD 3', 'Accept')]],
   [

@@ -29,6 +29,7 @@ test.each([
   ['without labels, before a rating', [PICKUP, DESTINATION, '4.9 ★', 'Cash']],
   ['without labels, before an icon', [PICKUP, DESTINATION, createIcon('Rider photo')]],
   ['without labels, before another button', [PICKUP, DESTINATION, createButton('Details')]],
+  ['without labels, before a countdown', [PICKUP, DESTINATION, 'ينتهي خلال 12 ثانية']],
   ['from descriptions', [createIcon(PICKUP), createIcon(DESTINATION)]],
   ['with surrounding white space', [` ${PICKUP}\n`, `${DESTINATION} `]],
 ])('reads both addresses %s', (_name, children) => {
@@ -49,9 +50,13 @@ test('leaves the pickup empty when only the destination label has an address', (
   expect(fields).toMatchObject({ pickup: '', destination: DESTINATION });
 });
 
-test.each(['شارع 100 متر', 'Dinar Exchange 3', 'كيلو 14', '7th Circle', 'Accept Trading Co'])(
-  'reads %j as an address',
-  address => {
-    expect(parseCardFields(['JOD 3', '4 min', address, DESTINATION]).pickup).toBe(address);
-  },
-);
+test.each([
+  'شارع 100 متر',
+  'Dinar Exchange 3',
+  'كيلو 14',
+  '7th Circle',
+  '31.9539, 35.9106',
+  'Accept Trading Co',
+])('reads %j as an address', address => {
+  expect(parseCardFields(['JOD 3', '4 min', address, DESTINATION]).pickup).toBe(address);
+});

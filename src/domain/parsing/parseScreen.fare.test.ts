@@ -1,4 +1,4 @@
-import { createGroup, createText } from '../../../dev/screens/nodes';
+import { createGroup, createIcon, createText } from '../../../dev/screens/nodes';
 import { parseCardFields } from '../../../test/helpers/parseCard';
 
 test.each([
@@ -63,6 +63,9 @@ test.each([
   ['a balance', 'الرصيد 4.35 د.أ'],
   ['a rate per kilometre', 'JOD 4.35 per km'],
   ['a rate per hour', '4.35 د.أ/ساعة'],
+  ['an upper bound', 'Up to JOD 4.35'],
+  ['a wallet balance', 'Wallet JOD 4.35'],
+  ['a surge amount', 'Surge JOD 4.35'],
   ['an amount in an address', 'مطعم 5 دنانير'],
 ])('does not read a fare from %s', (_name, text) => {
   expect(parseCardFields([text, '4 min']).fare).toBeNull();
@@ -78,6 +81,26 @@ test('does not join a currency and a number that have a sibling', () => {
 
 test('applies a bonus label to the next text only', () => {
   expect(parseCardFields(['Peak bonus', 'JOD 5.00', 'JOD 1.20', '4 min']).fare).toBe(1.2);
+});
+
+test.each(['Gift icon', 'ride_offer_section_upsells'])(
+  'applies a bonus label across the description %j',
+  description => {
+    expect(
+      parseCardFields(['مكافأة', createIcon(description), 'JOD 5.00', '4 min']).fare,
+    ).toBeNull();
+  },
+);
+
+test('does not take the plus in a service name for a bonus label', () => {
+  expect(parseCardFields(['Comfort+', 'JOD 5.00', '4 min']).fare).toBe(5);
+});
+
+test.each([
+  ['an estimate', ['1.80', '–', '3.20 د.أ']],
+  ['a rate', ['JOD 8', 'per hour']],
+])('does not read a fare from %s that spans several nodes', (_name, texts) => {
+  expect(parseCardFields([...texts, '4 min']).fare).toBeNull();
 });
 
 test('applies a bonus label to a split amount', () => {

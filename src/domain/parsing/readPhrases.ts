@@ -10,6 +10,11 @@ export interface Phrase {
   wording: Wording;
 }
 
+interface Neighbours {
+  previous: Wording | undefined;
+  next: Wording | undefined;
+}
+
 export function createPhrase(screenText: ScreenText): Phrase {
   return { screenText, wording: classifyText(screenText.text) };
 }
@@ -50,29 +55,58 @@ function applyLabel(quantity: Quantity, label: Wording | undefined): Quantity {
   if (label.kind === 'destination_label' && quantity.dimension !== 'money') {
     return { ...quantity, marker: 'trip' };
   }
-  // A heading such as `New ride request` does not override the quantity's own `away`.
-  if (quantity.marker && label.tokens.some(token => token.kind === 'unknown')) return quantity;
-  return { ...quantity, marker: findMarker(label.tokens, quantity.dimension) ?? quantity.marker };
+  const isHeading = label.kind === 'free_text';
+  // `New ride request` does not override the quantity's own `away`, and `Comfort+` marks nothing.
+  if (isHeading && quantity.marker) return quantity;
+  const tokens = isHeading ? label.tokens.filter(token => token.kind !== 'plus') : label.tokens;
+  return { ...quantity, marker: findMarker(tokens, quantity.dimension) ?? quantity.marker };
 }
 
-function qualifyQuantities(wording: Wording, previous?: Wording, next?: Wording): Quantity[] {
-  // `دقيقة` alone is one minute, but beside a bare number it may be that number's unit.
-  const isAmbiguous =
-    wording.kind === 'unit' && (previous?.kind === 'number' || next?.kind === 'number');
-  return wording.quantities.map(quantity =>
-    applyLabel(isAmbiguous ? { ...quantity, value: NaN } : quantity, previous),
+/** `دقيقة` beside a number may be its unit, and an amount after a dash may end an estimate. */
+function isFragment(quantity: Quantity, wording: Wording, { previous, next }: Neighbours): boolean {
+  if (wording.kind === 'unit') return previous?.kind === 'number' || next?.kind === 'number';
+  const followsDash = previous?.kind === 'caption' && previous.tokens.at(-1)?.kind === 'dash';
+  return quantity.dimension === 'money' && followsDash;
+}
+
+/** `/km` or `per hour`. */
+function isRateSuffix(wording: Wording | undefined): boolean {
+  const [first, second] = wording?.tokens ?? [];
+  return wording?.tokens.length === 2 && first?.kind === 'per' && second?.kind === 'unit';
+}
+
+function qualifyQuantity(quantity: Quantity, wording: Wording, neighbours: Neighbours): Quantity {
+  if (quantity.dimension === 'money' && isRateSuffix(neighbours.next)) {
+    return { ...quantity, marker: 'non_fare' };
+  }
+  const value = isFragment(quantity, wording, neighbours) ? NaN : quantity.value;
+  return applyLabel({ ...quantity, value }, neighbours.previous);
+}
+
+/** An icon or a tagged container, which does not separate a label from its value. */
+function isDecoration({ screenText, wording }: Phrase): boolean {
+  return (
+    screenText.isDescription &&
+    (wording.kind === 'caption' || wording.kind === 'free_text') &&
+    wording.tokens.some(token => token.kind === 'unknown') &&
+    findMarker(wording.tokens, 'money') === null
   );
 }
 
 /** Reads consecutive texts together: joins split quantities and applies labels. */
 export function readPhrases(phrases: Phrase[]): Phrase[] {
-  return joinSplitQuantities(phrases).map((phrase, index, joinedPhrases) => {
-    if (phrase.wording.quantities.length === 0) return phrase;
-    const quantities = qualifyQuantities(
-      phrase.wording,
-      joinedPhrases[index - 1]?.wording,
-      joinedPhrases[index + 1]?.wording,
+  const joinedPhrases = joinSplitQuantities(phrases);
+  const wordings = joinedPhrases
+    .filter(phrase => !isDecoration(phrase))
+    .map(({ wording }) => wording);
+  return joinedPhrases.map(phrase => {
+    const { wording } = phrase;
+    if (wording.quantities.length === 0) return phrase;
+    const index = wordings.indexOf(wording);
+    const neighbours = { previous: wordings[index - 1], next: wordings[index + 1] };
+    const quantities = wording.quantities.map(quantity =>
+      qualifyQuantity(quantity, wording, neighbours),
     );
-    return { ...phrase, wording: { ...phrase.wording, quantities } };
+    return { ...phrase, wording: { ...wording, quantities } };
   });
 }

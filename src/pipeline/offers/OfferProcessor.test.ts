@@ -153,6 +153,16 @@ describe('a match in the other app during a pending tap', () => {
     expect(listRecordedOffers(app)[1]).toMatchObject({ source: 'B', reason: 'paused' });
   });
 
+  test('is recorded as paused although it was too far before', async () => {
+    const app = await startTestApp();
+    await showScreen(app, createOfferScreen({ source: 'B', pickupMin: 6 }), 100);
+    await showScreen(app, createOfferScreen({ source: 'A' }), 100);
+
+    await showScreen(app, createOfferScreen({ source: 'B', pickupMin: 4 }));
+
+    expect(listRecordedOffers(app)[0]).toMatchObject({ reason: 'paused', pickupMin: 4 });
+  });
+
   test('is tapped when the first tap is lost', async () => {
     const app = await startWithTwoMatches();
 

@@ -11,9 +11,11 @@ import { ScreenTracker } from './ScreenTracker';
 import { TapController } from './TapController';
 
 function rejectOffer(offer: RecentOffer, reason: RejectionReason): void {
-  // A Pause under a visible offer must not hide that the offer had already broken the rule.
-  if (isRuleViolation(offer.record.reason) && !isRuleViolation(reason)) return;
-  updateRecord(offer, { ...offer.card.fields, outcome: 'rejected', reason });
+  const { record, card } = offer;
+  // A Pause under an unchanged offer must not hide that the offer had already broken the rule.
+  const isUnchanged = record.pickupMin === card.fields.pickupMin;
+  if (isUnchanged && isRuleViolation(record.reason) && !isRuleViolation(reason)) return;
+  updateRecord(offer, { ...card.fields, outcome: 'rejected', reason });
 }
 
 /**
@@ -40,26 +42,27 @@ export class OfferProcessor {
 
   /** Resolves a tap that was pending when the previous process ended. */
   resolveInterruptedTap(): void {
-    const { pendingOfferId } = this.context.store.getState().pipeline;
-    const offer = this.recentOffers.listOffers().find(({ record }) => record.id === pendingOfferId);
+    const { recentOffers, pendingOfferId } = this.context.store.getState().pipeline;
+    const offer = recentOffers.find(({ record }) => record.id === pendingOfferId);
     if (offer) applyTapOutcome(this.context, offer, 'unconfirmed');
     this.processChanges();
   }
 
   processScreen(event: ScreenEvent): void {
+    this.recentOffers.removeExpiredOffers();
     this.tapController.applyScreenEvent(this.trackers[event.source], event);
     this.processChanges();
   }
 
   reevaluateVisibleOffers(): void {
-    this.trackers.A.needsDecision = true;
-    this.trackers.B.needsDecision = true;
+    this.trackers.A.setDecisionDue(true);
+    this.trackers.B.setDecisionDue(true);
     this.processChanges();
   }
 
   discardVisibleOffers(): void {
-    this.trackers.A.setFrame(null);
-    this.trackers.B.setFrame(null);
+    this.trackers.A.clearScreen();
+    this.trackers.B.clearScreen();
     this.processChanges();
   }
 
@@ -70,34 +73,30 @@ export class OfferProcessor {
     this.decideOffer(B);
 
     const pendingOffer = this.tapController.getPendingOffer();
+    this.recentOffers.removeExpiredOffers();
     this.writeOffers(this.recentOffers.listOffers(), pendingOffer?.record.id ?? null);
 
-    const isPolling = pendingOffer !== null || A.frame !== null || B.frame !== null;
+    const isPolling = pendingOffer !== null || A.hasOfferScreen() || B.hasOfferScreen();
     if (isPolling !== this.isPolling) this.context.services.accessibility.setPolling(isPolling);
     this.isPolling = isPolling;
   }
 
   private decideOffer(tracker: ScreenTracker): void {
-    const { source, offer, frame } = tracker;
-    if (!tracker.needsDecision || !offer || offer.isTapped) return;
-    if (!frame?.isReadable || !frame.screen.acceptControl) return;
+    const decision = tracker.getDueDecision();
+    if (!decision) return;
 
+    const { offer, fields, tapRequest } = decision;
     const state = this.context.store.getState();
-    const reason = evaluateOffer(source, frame.screen.fields, {
+    const reason = evaluateOffer(tapRequest.source, fields, {
       settings: state.settings,
       rule: state.rule,
       hasAccess: selectHasAccessAt(state, this.context.services.clock.readTime()),
     });
-    if (reason) {
-      tracker.needsDecision = false;
-      rejectOffer(offer, reason);
-    } else if (this.tapController.getPendingOffer()) {
-      // The decision stays due, so it is made again when the other app's tap resolves.
-      rejectOffer(offer, 'paused');
-    } else {
-      tracker.needsDecision = false;
-      const request = { source, snapshotId: frame.snapshotId, ...frame.screen.acceptControl };
-      this.tapController.startTap(tracker, offer, request);
-    }
+    // A match stays due during the other app's tap, so it is evaluated again when that resolves.
+    const isWaiting = !reason && this.tapController.getPendingOffer() !== null;
+    tracker.setDecisionDue(isWaiting);
+    if (isWaiting) rejectOffer(offer, 'paused');
+    else if (reason) rejectOffer(offer, reason);
+    else this.tapController.startTap(tracker, offer, tapRequest);
   }
 }

@@ -18,6 +18,8 @@ describe.each(['A', 'B'] as const)('in App %s', source => {
   const idle = createIdleScreen(source);
   const match = createOfferScreen({ source });
   const partialMatch = createOfferScreen({ source, ...NO_ADDRESSES });
+  const nearerPartialMatch = createOfferScreen({ source, pickupMin: 3, ...NO_ADDRESSES });
+  const loadingMatch = createOfferScreen({ source, pickup: 'Loading…', destination: '' });
   const otherMatch = createOfferScreen({ source, pickup: 'Rainbow Street' });
   const farOffer = createOfferScreen({ source, pickupMin: 9 });
   const lowFare = createOfferScreen({ source, fare: 1 });
@@ -143,6 +145,24 @@ describe.each(['A', 'B'] as const)('in App %s', source => {
         [match, 0],
       ],
     ],
+    [
+      'a teardown frame with a new pickup time',
+      1,
+      1,
+      [
+        [match, 200],
+        [nearerPartialMatch, 80],
+      ],
+    ],
+    [
+      'addresses that replace a placeholder',
+      1,
+      1,
+      [
+        [loadingMatch, 80],
+        [match, 80],
+      ],
+    ],
   ])('%s gives recordCount=%d and tapCount=%d', async (_name, recordCount, tapCount, screens) => {
     const app = await startTestApp();
 
@@ -236,4 +256,24 @@ test("updates the previous process's record once history has loaded", async () =
   await flushPromises();
 
   expect(listRecordedOffers(app)).toMatchObject([{ outcome: 'accepted', pickupMin: 5 }]);
+});
+
+test('pauses after an interrupted tap however late the process restarts', async () => {
+  const firstApp = await startTestApp({ settings: { pauseAfterAccept: true } });
+  await showScreen(firstApp, createOfferScreen(), 100);
+  firstApp.services.clock.simulateDeepSleep(600_000);
+
+  const { store } = await restartApp(firstApp);
+
+  expect(store.getState().settings.running).toBe(false);
+});
+
+test('restores a record whose history page the previous process did not write', async () => {
+  const firstApp = await startTestApp();
+  firstApp.services.storage.shouldFailWrite = key => key.includes('history');
+  await sendOffer(firstApp);
+
+  const app = await restartApp(firstApp);
+
+  expect(listRecordedOffers(app)).toMatchObject([{ outcome: 'accepted' }]);
 });

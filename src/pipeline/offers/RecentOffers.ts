@@ -1,5 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { hasSamePickup, isFrameOf, mergeCards } from '../../domain/offer/cardIdentity';
+import { hasSamePickup, lacksAddressesOf, mergeCards } from '../../domain/offer/cardIdentity';
 import type { Offer, Source } from '../../domain/offer/Offer';
 import type { RecentOffer } from '../../domain/offer/RecentOffer';
 import type { OfferCard } from '../../domain/parsing/ParsedScreen';
@@ -41,11 +41,14 @@ export class RecentOffers {
   }
 
   listOffers(): readonly RecentOffer[] {
-    const expiryTime = this.getElapsedTime() - DEDUPLICATION_WINDOW_MS;
-    this.offers = this.offers.filter(
-      offer => offer.isVisible || offer.visibilityChangeTime >= expiryTime,
-    );
     return this.offers;
+  }
+
+  removeExpiredOffers(): void {
+    this.offers = this.offers.filter(
+      ({ isVisible, visibilityChangeTime }) =>
+        isVisible || this.getElapsedTime() - visibilityChangeTime <= DEDUPLICATION_WINDOW_MS,
+    );
   }
 
   /**
@@ -56,17 +59,17 @@ export class RecentOffers {
     const offers = this.listOffersWithFare(source, frame);
     return (
       offers.find(({ card }) => hasSamePickup(frame, card)) ??
-      offers.find(({ card, isTapped }) => isTapped && isFrameOf(frame, card))
+      offers.find(({ card, isTapped }) => isTapped && lacksAddressesOf(frame, card))
     );
   }
 
   /** The record is a `parse_error` until the offer is evaluated. */
-  addOffer(source: Source, { fields, freeTexts }: OfferCard, ageMs = 0): RecentOffer {
+  addOffer(source: Source, { fields, freeTexts }: OfferCard): RecentOffer {
     const { wallTime, elapsedTime } = this.context.services.clock.readTime();
     const offer: RecentOffer = {
       record: {
         id: nanoid(),
-        receivedAt: toIsoString(wallTime - ageMs),
+        receivedAt: toIsoString(wallTime),
         source,
         currency: this.context.store.getState().settings.currency,
         ...fields,
@@ -118,7 +121,7 @@ export class RecentOffers {
   }
 
   private listOffersWithFare(source: Source, { fields: { fare } }: OfferCard): RecentOffer[] {
-    return this.listOffers().filter(
+    return this.offers.filter(
       ({ record, card }) =>
         record.source === source && (record.fare === fare || card.fields.fare === fare),
     );

@@ -14,6 +14,7 @@ const idle = createIdleScreen();
 const unavailable = createUnavailableScreen();
 const spinner = createOfferScreen({ acceptLabel: 'جارٍ التحميل' });
 const repricedOffer = createOfferScreen({ fare: 4 });
+const emptyCard = createOfferScreen({ fare: null, pickupMin: 3, pickup: '', destination: '' });
 const otherOffer = createOfferScreen({ fare: 1, pickup: 'Rainbow Street' });
 
 test.each<[string, TimedScreen[], string]>([
@@ -120,6 +121,25 @@ test.each<[string, TimedScreen[], string]>([
       [createIdleScreen('B'), 5000],
     ],
     'failed',
+  ],
+  [
+    'leaves after a teardown frame',
+    [
+      [offer, 100],
+      [emptyCard, 80],
+      [idle, 500],
+    ],
+    'accepted',
+  ],
+  [
+    'leaves before the partial frame of another offer',
+    [
+      [offer, 100],
+      [idle, 200],
+      [emptyCard, 80],
+      [otherOffer, 0],
+    ],
+    'accepted',
   ],
 ])('a tapped offer that %s has the expected outcome', async (_name, screens, expected) => {
   const app = await startTestApp();

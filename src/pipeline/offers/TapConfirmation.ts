@@ -1,3 +1,4 @@
+import type { FrameIdentity } from '../../domain/offer/cardIdentity';
 import type { CancelTimeout } from '../../services/Clock';
 import type { PipelineContext } from '../PipelineContext';
 
@@ -8,14 +9,15 @@ const ABSENCE_DURATION_MS = 500;
 /** After `unconfirmed` the ride may still have gone through. After `lost` it has not. */
 export type TapOutcome = 'accepted' | 'unconfirmed' | 'lost';
 
-/** What the tapped app shows. */
-export type Observation = 'same_offer' | 'different_offer' | 'idle' | 'unavailable';
+/** What the tapped app shows: an offer screen, compared with the tapped offer, or another screen. */
+export type Observation = FrameIdentity | 'idle' | 'unavailable';
 
 /** Decides from the screens that follow a tap whether it won the ride. Reports one outcome. */
 export class TapConfirmation {
   private readonly cancelDeadline: CancelTimeout;
-  /** Set while the offer is absent. */
+  /** Set while the app shows no offer screen. */
   private cancelAbsenceTimeout: CancelTimeout | null = null;
+  private hasOfferLeft = false;
   private isPastDeadline = false;
 
   constructor(
@@ -31,18 +33,21 @@ export class TapConfirmation {
   observeScreen(observation: Observation): void {
     switch (observation) {
       case 'idle':
+        this.hasOfferLeft = true;
         this.cancelAbsenceTimeout ??= this.scheduleTimeout(
           () => this.reportOutcome('accepted'),
           ABSENCE_DURATION_MS,
         );
         break;
-      case 'same_offer':
+      case 'same':
+      case 'uncertain':
+        if (observation === 'same') this.hasOfferLeft = false;
         this.cancelAbsenceTimeout?.();
         this.cancelAbsenceTimeout = null;
         if (this.isPastDeadline) this.reportOutcome('unconfirmed');
         break;
-      case 'different_offer':
-        this.reportOutcome(this.cancelAbsenceTimeout ? 'accepted' : 'lost');
+      case 'different':
+        this.reportOutcome(this.hasOfferLeft ? 'accepted' : 'lost');
         break;
       case 'unavailable':
         this.reportOutcome('lost');

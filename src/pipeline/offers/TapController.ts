@@ -40,7 +40,7 @@ export class TapController {
     );
     const pendingTap: PendingTap = { tracker, offer, confirmation, queuedEvents: [] };
     this.pendingTap = pendingTap;
-    tracker.tapTarget = offer;
+    tracker.setTappedOffer(offer);
     offer.isTapped = true;
     // The record stays a failure if the process ends before the confirmation.
     updateRecord(offer, { ...offer.card.fields, outcome: 'failed', reason: 'tap_failed' });
@@ -55,15 +55,12 @@ export class TapController {
     const { pendingTap } = this;
     if (pendingTap?.tracker !== tracker) {
       tracker.applyScreenEvent(event);
-      // The target of a stale tap identifies only the one frame that follows it.
-      tracker.tapTarget = null;
+      // After a stale tap, only the first frame is compared as if the tap were still pending.
+      tracker.setTappedOffer(null);
     } else if (pendingTap.queuedEvents) {
       pendingTap.queuedEvents.push(event);
     } else {
-      tracker.applyScreenEvent(event);
-      const offerIdentity = tracker.offer === pendingTap.offer ? 'same_offer' : 'different_offer';
-      const { kind } = event.screen;
-      pendingTap.confirmation.observeScreen(kind === 'offer' ? offerIdentity : kind);
+      pendingTap.confirmation.observeScreen(tracker.applyScreenEvent(event));
     }
   }
 
@@ -80,14 +77,13 @@ export class TapController {
     confirmation.cancelTimeouts();
     this.pendingTap = null;
     offer.isTapped = false;
-    tracker.frame = null;
-    tracker.needsDecision = true;
+    tracker.invalidateFrame();
   }
 
   private resolveTap(pendingTap: PendingTap, outcome: TapOutcome): void {
     // The outcome may pause the app, and must do so while no other tap can start.
     applyTapOutcome(this.context, pendingTap.offer, outcome);
-    pendingTap.tracker.tapTarget = null;
+    pendingTap.tracker.setTappedOffer(null);
     this.pendingTap = null;
     this.applyQueuedEvents(pendingTap);
   }

@@ -4,14 +4,18 @@ import type { AddressField } from './labelVocabulary';
 import { parseQuantities, type Quantity } from './parseQuantities';
 import { tokenizeText, type Token } from './tokenizeText';
 
-export type TextKind =
+const COUNTDOWN_SUFFIX =
+  /\d(?::\d\d| ?(?:seconds?|secs?|s|ثانية|ثواني?|ث))(?: left| remaining| متبقية)?\)?$/;
+const COORDINATE = /\d\.\d{4}/;
+
+type TextKind =
   /** At least one amount, duration or distance. */
   | 'quantity'
   /** A single number or a single unit, which may be one half of a quantity. */
   | 'number'
   | 'unit'
   | `${AddressField}_label`
-  /** Known words with no quantity (`Cash`, `1.3x`), or a test tag. */
+  /** Known words with no quantity (`Cash`, `1.3x`), a countdown or a test tag. */
   | 'caption'
   /** Anything else, such as an address or a service name. */
   | 'free_text';
@@ -27,13 +31,13 @@ export interface Wording {
 function getKindWithoutQuantity(normalizedText: string, tokens: Token[]): TextKind {
   const addressField = classifyAddressLabel(normalizedText);
   if (addressField) return `${addressField}_label`;
-  if (isTestTag(normalizedText)) return 'caption';
-  // A distance unit that measures nothing is part of an address, as in `Km 14`.
-  const isFreeText = tokens.some(
-    token =>
-      token.kind === 'unknown' ||
-      (token === tokens[0] && token.kind === 'unit' && token.unit.dimension === 'distance'),
-  );
+  if (isTestTag(normalizedText) || COUNTDOWN_SUFFIX.test(normalizedText)) return 'caption';
+  const [firstToken] = tokens;
+  const isFreeText =
+    tokens.some(token => token.kind === 'unknown') ||
+    COORDINATE.test(normalizedText) ||
+    // A distance unit that measures nothing is part of an address, as in `Km 14`.
+    (firstToken?.kind === 'unit' && firstToken.unit.dimension === 'distance');
   return isFreeText ? 'free_text' : 'caption';
 }
 

@@ -1,6 +1,6 @@
 import type { Currency } from '../../money';
 import { combineTokens, type Measure, type Term } from './combineTokens';
-import type { Dimension, Marker } from './quantityVocabulary';
+import { MINUTES_PER_SECOND, type Dimension, type Marker } from './quantityVocabulary';
 import type { Token } from './tokenizeText';
 
 export interface Quantity {
@@ -57,23 +57,27 @@ function parseClause(clause: Term[]): Quantity[] {
   return measures.flatMap(({ count, unit }) => {
     if (count === null || unit === null || unit.dimension === 'scalar') return [];
     const marker = findMarker(clause, unit.dimension);
-    const isCountdown = unit.dimension === 'duration' && unit.factor < 1 && marker !== 'pickup';
+    const isDuration = unit.dimension === 'duration';
+    const isCountdown = isDuration && unit.factor === MINUTES_PER_SECOND && marker !== 'pickup';
     if (isCountdown) return [];
+    // `5+ min` has no upper bound.
+    const isOpenEnded = isDuration && clause[0]?.kind === 'plus';
     // Rounding to six decimals removes the floating-point error of the unit conversion.
-    const value = isAmbiguous ? NaN : Math.round(count * unit.factor * 1e6) / 1e6;
+    const value = isAmbiguous || isOpenEnded ? NaN : Math.round(count * unit.factor * 1e6) / 1e6;
     return [{ dimension: unit.dimension, value, currency: unit.currency, marker }];
   });
 }
 
 /**
- * A marker covers the whole text (`Trip: 18 min • 9.4 km`), unless the text has two quantities of
- * that dimension (`4 min away • 18 min trip`): then it covers its own clause.
+ * A quantity takes the marker of its own clause. Failing that, it takes another clause's
+ * (`Trip: 18 min • 9.4 km`), unless that could be a second quantity's (`4 min • 18 min trip`).
  */
 export function parseQuantities(tokens: Token[]): Quantity[] {
   const clauses = splitClauses(combineTokens(tokens));
   const quantities = clauses.flatMap(parseClause);
   if (clauses.length === 1) return quantities;
   return quantities.map(quantity =>
+    quantity.marker !== null ||
     quantities.some(other => other !== quantity && other.dimension === quantity.dimension)
       ? quantity
       : { ...quantity, marker: findMarker(tokens, quantity.dimension) },

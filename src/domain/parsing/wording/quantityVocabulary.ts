@@ -20,7 +20,9 @@ export type Connector = 'conjunction' | 'dash' | 'per' | 'plus' | 'separator';
 export type Word =
   | { kind: 'unit'; unit: Unit }
   | { kind: 'marker'; marker: Marker }
-  | { kind: Connector | 'neutral' };
+  | { kind: Connector | 'neutral' | 'unknown' };
+
+export const MINUTES_PER_SECOND = 1 / 60;
 
 // Each list holds space-separated words in the form that normalizeText returns, without dots.
 
@@ -38,7 +40,10 @@ const UNIT_WORDS: [Unit, string][] = [
   [{ dimension: 'duration', factor: 1 }, 'min mins minutes د دقائق دقايق'],
   [{ dimension: 'duration', factor: 1, impliedCount: 1 }, 'minute دقيقة دقيقه'],
   [{ dimension: 'duration', factor: 1, impliedCount: 2 }, 'دقيقتين دقيقتان'],
-  [{ dimension: 'duration', factor: 1 / 60 }, 's sec secs second seconds ث ثانية ثوان ثواني'],
+  [
+    { dimension: 'duration', factor: MINUTES_PER_SECOND },
+    's sec secs second seconds ث ثانية ثوان ثواني',
+  ],
   [{ dimension: 'distance', factor: 1 }, 'km kms kilometer kilometers kilometre kilometres'],
   [{ dimension: 'distance', factor: 1 }, 'كم كلم كيلو كيلومتر كيلومترا كيلومترات'],
   [{ dimension: 'distance', factor: 0.001 }, 'm meter meters metre metres م متر مترا أمتار'],
@@ -50,24 +55,33 @@ const MARKER_WORDS: [Marker, string][] = [
   ['non_fare', 'مكافأة مكافاة مكافآت المكافأة بونص حافز إكرامية خصم عمولة رصيد الرصيد رصيدك'],
   ['non_fare', 'hourly للساعة بالساعة للدقيقة للكيلو للكيلومتر'],
   ['trip', 'trip ride journey dropoff destination رحلة الرحلة للرحلة مشوار المشوار الوجهة للوجهة'],
-  ['pickup', 'away pickup pick يبعد تبعد بعد عنك الراكب للراكب'],
+  ['pickup', 'away pickup يبعد تبعد بعد عنك الراكب للراكب'],
 ];
 
-const OTHER_WORDS: [Connector | 'neutral', string][] = [
+const OTHER_WORDS: [Connector | 'neutral' | 'unknown', string][] = [
   ['conjunction', 'and , و'],
   ['dash', '- ‐ ‑ ‒ – — − to إلى الى'],
   ['per', '/ per a an لكل في'],
   ['plus', '+'],
   ['separator', '• · ∙ ⋅ ● | ( ) [ ] ; ؛'],
-  ['neutral', 'fare price total cash card wallet payment net estimated estimate est upfront'],
-  ['neutral', 'incl includes including surge jordanian saudi'],
-  ['neutral', 'time duration distance length eta arrival arrive up rider passenger left remaining'],
+  ['neutral', 'fare price total cash card payment net estimated estimate est upfront'],
+  ['neutral', 'incl includes including jordanian saudi'],
+  ['neutral', 'time duration distance length eta arrival arrive rider passenger'],
   ['neutral', 'in about approx approximately less than under within from you your the of is'],
   ['neutral', 'الأجرة الاجرة أجرة اجرة السعر سعر المبلغ قيمة تكلفة التكلفة الإجمالي المجموع'],
-  ['neutral', 'نقدا نقدي كاش بطاقة محفظة الدفع أردني اردني سعودي'],
+  ['neutral', 'نقدا نقدي كاش بطاقة الدفع أردني اردني سعودي'],
   ['neutral', 'المتوقع المتوقعة المقدر المقدرة التقديري التقديرية تقريبا حوالي'],
-  ['neutral', 'وقت الوقت زمن مدة المدة مسافة المسافة الوصول للوصول الانطلاق الإنطلاق متبقي متبقية'],
+  ['neutral', 'وقت الوقت زمن مدة المدة مسافة المسافة الوصول للوصول الانطلاق الإنطلاق'],
   ['neutral', 'على خلال من أقل اقل واحدة'],
+  ['neutral', 'loading جار جاري التحميل'],
+  ['unknown', '> ≥'],
+];
+
+/** Spellings that depend on their context, and the vocabulary's form of each. */
+export const SPELLING_REWRITES: [RegExp, string][] = [
+  [/pick[ -]up/, 'pickup'],
+  [/drop[ -]off/, 'dropoff'],
+  [/(\d ?h ?\d+ ?)m\b/, '$1min'],
 ];
 
 function createEntries(spellings: string, word: Word): [string, Word][] {

@@ -1,8 +1,8 @@
 import { parseDecimal } from '../../parseDecimal';
-import { QUANTITY_VOCABULARY, type Word } from './quantityVocabulary';
+import { QUANTITY_VOCABULARY, SPELLING_REWRITES, type Word } from './quantityVocabulary';
 
 /** An ambiguous number, or a time such as `0:12`, has the value `NaN`. */
-export type Token = Word | { kind: 'number'; value: number } | { kind: 'unknown' };
+export type Token = Word | { kind: 'number'; value: number };
 
 /** A number, a word with the dots of an abbreviation, or any other single character. */
 const LEXEME = /\.?\d+(?:[.,:]\d+)*|[a-zà-öø-ɏЀ-ӿء-ۓ][a-zà-öø-ɏЀ-ӿء-ۓ.]*|\S/g;
@@ -23,6 +23,11 @@ function toToken(lexeme: string): Token {
   return DIGIT.test(lexeme) ? { kind: 'number', value: parseDecimal(lexeme) } : { kind: 'neutral' };
 }
 
+/** A word outside the vocabulary is `unknown`, and a symbol outside it is `neutral`. */
 export function tokenizeText(normalizedText: string): Token[] {
-  return (normalizedText.match(LEXEME) ?? []).map(toToken);
+  const text = SPELLING_REWRITES.reduce(
+    (current, [pattern, replacement]) => current.replace(pattern, replacement),
+    normalizedText,
+  );
+  return (text.match(LEXEME) ?? []).map(toToken);
 }
