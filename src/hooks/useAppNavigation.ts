@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { StackNavigationProp } from '@react-navigation/stack';
 import type { RootStackParamList } from '../navigation/routes';
 
-export type AppNavigation = StackNavigationProp<RootStackParamList>;
+type AppNavigation = StackNavigationProp<RootStackParamList>;
 
 /** The root stack's actions. They also work from a tab, which passes them to its parent. */
 export function useAppNavigation(): AppNavigation {

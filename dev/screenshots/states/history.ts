@@ -18,6 +18,7 @@ export const historyStates: ScreenState[] = [
   { ...BUSY_DRIVER, name: 'loading', arrange: suspendHistoryRead, act: openHistory },
   { ...BUSY_DRIVER, name: 'load-failed', arrange: failHistoryRead, act: openHistory },
   { name: 'empty', driver: {}, act: openHistory },
+  { name: '90-days', history: { offerCount: 27_000, dayCount: 90 }, act: openHistory },
   { name: 'several-days', history: { offerCount: 8, dayCount: 6 }, act: openHistory },
   {
     name: 'no-match',

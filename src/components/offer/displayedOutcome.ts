@@ -2,7 +2,7 @@ import type { Offer, Outcome, Reason } from '../../domain/offer/Offer';
 import type { Tone } from '../../theme';
 import type { IconName } from '../Icon';
 
-export type DisplayedOutcome = Outcome | 'pending';
+type DisplayedOutcome = Outcome | 'pending';
 
 export const OUTCOME_STYLES: Record<DisplayedOutcome, { icon: IconName; tone: Tone }> = {
   accepted: { icon: 'check', tone: 'success' },
