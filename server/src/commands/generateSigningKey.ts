@@ -1,10 +1,8 @@
-import { exportJWK, exportPKCS8, generateKeyPair } from 'jose';
+import { generateKeyPairSync } from 'node:crypto';
 
-const { privateKey, publicKey } = await generateKeyPair('Ed25519', { extractable: true });
-const privateKeyPem = await exportPKCS8(privateKey);
-const publicKeyJwk = await exportJWK(publicKey);
+const { privateKey, publicKey } = generateKeyPairSync('ed25519');
 
 console.log("Private key, for the server's LICENCE_SIGNING_KEY. Keep it secret and back it up:");
-console.log(privateKeyPem.trim());
-console.log("\nPublic key, for the app's build configuration:");
-console.log(publicKeyJwk.x);
+console.log(privateKey.export({ type: 'pkcs8', format: 'pem' }));
+console.log("Public key, for the app's LICENCE_PUBLIC_KEY:");
+console.log(publicKey.export({ format: 'jwk' }).x);
