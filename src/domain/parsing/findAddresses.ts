@@ -8,7 +8,8 @@ export function isAddressLabel({ wording }: Phrase): boolean {
 }
 
 function isButton({ screenText }: Phrase): boolean {
-  return screenText.treeNode.node.className === 'android.widget.Button';
+  const { className, clickable = false } = screenText.treeNode.node;
+  return className === 'android.widget.Button' || (screenText.isDescription && clickable);
 }
 
 /** Descriptions count only where no text is displayed, because most of them describe an icon. */

@@ -44,6 +44,12 @@ test('reads a single address as the pickup', () => {
   expect(fields).toMatchObject({ pickup: PICKUP, destination: '' });
 });
 
+test('does not read a clickable map as an address', () => {
+  const map = { ...createIcon('Google Map'), clickable: true };
+
+  expect(parseCardFields(['JOD 3', '4 min', map]).pickup).toBe('');
+});
+
 test('leaves the pickup empty when only the destination label has an address', () => {
   const fields = parseCardFields(['Comfort', 'JOD 3', '4 min', 'From', 'To', DESTINATION]);
 

@@ -33,7 +33,7 @@ function createTreeArbitrary(text: fc.Arbitrary<string>): fc.Arbitrary<ScreenNod
         visible: fc.boolean(),
         children: fc.oneof(
           { maxDepth: 4 },
-          fc.constant([]),
+          fc.constant<ScreenNode[]>([]),
           fc.array(tie('node'), { maxLength: 5 }),
         ),
       },
