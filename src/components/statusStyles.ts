@@ -8,6 +8,7 @@ export const STATUS_STYLES: Record<Status, { icon: IconName; tone: Tone }> = {
   paused: { icon: 'pause-circle-outline', tone: 'warning' },
   fare_not_set: { icon: 'cash-edit', tone: 'warning' },
   no_access: { icon: 'lock-outline', tone: 'danger' },
+  apps_not_installed: { icon: 'cellphone-remove', tone: 'warning' },
   apps_off: { icon: 'toggle-switch-off-outline', tone: 'warning' },
   app_unreadable: { icon: 'text-box-remove-outline', tone: 'danger' },
   running: { icon: 'lightning-bolt', tone: 'success' },

@@ -10,11 +10,21 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useAppStore } from '../hooks/useAppStore';
 import { useDirection } from '../hooks/useDirection';
 import { useTheme } from '../hooks/useTheme';
+import { AccessScreen } from '../screens/access/AccessScreen';
+import { CaptureDetailScreen } from '../screens/capture/CaptureDetailScreen';
+import { CaptureScreen } from '../screens/capture/CaptureScreen';
+import { DisclosureScreen } from '../screens/disclosure/DisclosureScreen';
+import { KeyEntryScreen } from '../screens/keyEntry/KeyEntryScreen';
 import { OfferDetailScreen } from '../screens/offerDetail/OfferDetailScreen';
+import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { SetupScreen } from '../screens/setup/SetupScreen';
+import { SupportScreen } from '../screens/support/SupportScreen';
+import { TrialScreen } from '../screens/trial/TrialScreen';
+import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import type { Theme } from '../theme';
-import { ACCESS_SCREENS } from './accessScreens';
 import type { RootStackParamList } from './routes';
-import { selectInitialRouteNames, SETUP_SCREENS } from './setupScreens';
+import { selectInitialRouteNames } from './selectInitialRouteNames';
 import { TabNavigator } from './TabNavigator';
 import { useNotificationNavigation } from './useNotificationNavigation';
 
@@ -56,10 +66,18 @@ export function RootNavigator(): ReactElement {
         }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="Welcome" component={WelcomeScreen} />
+        <Stack.Screen name="Disclosure" component={DisclosureScreen} />
+        <Stack.Screen name="Setup" component={SetupScreen} />
+        <Stack.Screen name="Access" component={AccessScreen} />
+        <Stack.Screen name="Trial" component={TrialScreen} />
+        <Stack.Screen name="KeyEntry" component={KeyEntryScreen} />
         <Stack.Screen name="OfferDetail" component={OfferDetailScreen} />
-        {[...SETUP_SCREENS, ...ACCESS_SCREENS].map(([name, component]) => (
-          <Stack.Screen key={name} name={name} component={component} />
-        ))}
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Support" component={SupportScreen} />
+        <Stack.Screen name="Capture" component={CaptureScreen} />
+        <Stack.Screen name="CaptureDetail" component={CaptureDetailScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

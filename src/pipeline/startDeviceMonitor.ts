@@ -1,7 +1,9 @@
 import { refreshDevice, updateDevice } from '../redux/deviceSlice';
+import { selectStatus } from '../redux/selectors/statusSelectors';
 import type { PipelineContext } from './PipelineContext';
 
-export function startDeviceMonitor({ store, services, catchErrors }: PipelineContext): void {
+export function startDeviceMonitor(context: PipelineContext): void {
+  const { store, services, catchErrors, observeChanges } = context;
   services.accessibility.onStateChange(
     catchErrors(serviceState => store.dispatch(updateDevice({ serviceState }))),
   );
@@ -9,4 +11,9 @@ export function startDeviceMonitor({ store, services, catchErrors }: PipelineCon
     catchErrors(isOnline => store.dispatch(updateDevice({ isOnline }))),
   );
   services.device.onForeground(catchErrors(() => store.dispatch(refreshDevice())));
+  // A driver app can be installed while this app stays in the background.
+  observeChanges(
+    state => state.device.time,
+    () => selectStatus(store.getState()) !== 'running' && store.dispatch(refreshDevice()),
+  );
 }

@@ -69,6 +69,10 @@ export const homeStates: ScreenState[] = [
       (services.accessibility.installedApps = [{ source: 'A', label: '' }]),
   },
   {
+    ...createState('apps-not-installed'),
+    arrange: ({ services }) => (services.accessibility.installedApps = []),
+  },
+  {
     ...createState('second-app', { settings: { appBEnabled: false } }),
     act: ({ press, t }) => press(t('offer.source.B')),
   },

@@ -8,6 +8,7 @@ export type Status =
   | 'paused'
   | 'fare_not_set'
   | 'no_access'
+  | 'apps_not_installed'
   | 'apps_off'
   | 'app_unreadable'
   | 'running';

@@ -18,7 +18,27 @@ test.each([
       settings: { ...DEFAULT_SETTINGS, disclosureAccepted: true, running, appAEnabled },
       rule: { fareMode: 'min', minFare, maxFare: null, maxPickupMin: null },
       hasAccess,
+      installedSources: ['A'],
       hasUnreadableSource,
+    });
+
+    expect(status).toBe(expected);
+  },
+);
+
+test.each([
+  ['apps_not_installed', []],
+  ['apps_off', ['B']],
+] as const)(
+  'reports %s when only App A is on and %j is installed',
+  (expected, installedSources) => {
+    const status = getStatus({
+      serviceState: 'running',
+      settings: { ...DEFAULT_SETTINGS, disclosureAccepted: true },
+      rule: { fareMode: 'any', minFare: null, maxFare: null, maxPickupMin: null },
+      hasAccess: true,
+      installedSources: [...installedSources],
+      hasUnreadableSource: false,
     });
 
     expect(status).toBe(expected);

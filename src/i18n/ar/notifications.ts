@@ -13,6 +13,10 @@ export const notifications: ArabicTranslation<typeof english> = {
     paused: { title: 'متوقف مؤقتاً — المقبولة اليوم: {{count}}', body: 'لا تُقبل أي طلبات الآن.' },
     fare_not_set: { title: 'لم تحدّد الأجرة', body: 'حدّد أجرتك ليبدأ قبول الطلبات.' },
     no_access: { title: 'لقطة غير مفعّل', body: 'لا تُقبل أي طلبات. اضغط للتفعيل.' },
+    apps_not_installed: {
+      title: 'لا يوجد تطبيق سائق',
+      body: 'لم نجد تطبيق سائق مدعوماً على هاتفك.',
+    },
     apps_off: { title: 'تطبيقات السائق موقوفة', body: 'شغّل تطبيقاً لقبول طلباته.' },
     app_unreadable: {
       title: 'تتعذّر قراءة الطلبات',

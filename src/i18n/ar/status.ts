@@ -9,6 +9,7 @@ export const status: ArabicTranslation<typeof english> = {
     paused: 'متوقف مؤقتاً',
     fare_not_set: 'لم تحدّد الأجرة',
     no_access: 'غير مفعّل',
+    apps_not_installed: 'لا يوجد تطبيق سائق',
     apps_off: 'التطبيقات موقوفة',
     app_unreadable: 'تتعذّر قراءة الطلبات',
     running: 'يعمل',
@@ -38,6 +39,11 @@ export const status: ArabicTranslation<typeof english> = {
       title: 'لقطة يحتاج إلى تفعيل',
       message: 'لا يقبل لقطة الطلبات إلا وهو مفعّل.',
       action: 'فعّل لقطة',
+    },
+    apps_not_installed: {
+      title: 'لم نجد تطبيق سائق مدعوماً',
+      message: 'ثبّت تطبيق السائق على هذا الهاتف. وإن كان مثبّتاً فأخبرنا.',
+      action: 'راسل الدعم',
     },
     apps_off: {
       title: 'لم تشغّل أي تطبيق',

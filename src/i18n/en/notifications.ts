@@ -10,6 +10,7 @@ export const notifications = {
     paused: { title: 'Paused — {{count}} accepted today', body: 'No offers are being accepted.' },
     fare_not_set: { title: 'Fare not set', body: 'Set your fare to start accepting offers.' },
     no_access: { title: 'No access', body: 'No offers are being accepted. Tap to get access.' },
+    apps_not_installed: { title: 'No driver app', body: 'No supported driver app is installed.' },
     apps_off: { title: 'All driver apps are off', body: 'Switch one on to accept its offers.' },
     app_unreadable: {
       title: 'Cannot read offers',

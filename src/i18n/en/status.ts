@@ -6,6 +6,7 @@ export const status = {
     paused: 'Paused',
     fare_not_set: 'Fare not set',
     no_access: 'No access',
+    apps_not_installed: 'No driver app',
     apps_off: 'All apps off',
     app_unreadable: 'Cannot read offers',
     running: 'Running',
@@ -35,6 +36,11 @@ export const status = {
       title: 'You need access',
       message: 'Laqta accepts offers only while your access is active.',
       action: 'Get access',
+    },
+    apps_not_installed: {
+      title: 'No supported driver app found',
+      message: 'Install your driver app on this phone. If you already have it, tell us.',
+      action: 'Message support',
     },
     apps_off: {
       title: 'No driver app is switched on',

@@ -1,6 +1,7 @@
+import { startHeadlessApp } from '../../../dev/startHeadlessApp';
 import { sendOffer } from '../../../test/helpers/offerActions';
-import { startTestApp } from '../../../test/helpers/startTestApp';
-import { DAY_MS, HOUR_MS } from '../../domain/time';
+import { createDriverServices, startTestApp } from '../../../test/helpers/startTestApp';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time';
 
 jest.useFakeTimers();
 
@@ -55,4 +56,15 @@ test('is not shown before the disclosure is accepted', async () => {
   const { services } = await startTestApp({ settings: { disclosureAccepted: false } });
 
   expect(services.notifications.status).toBeNull();
+});
+
+test('reads "Running" within a minute after a driver app is installed', async () => {
+  const services = await createDriverServices();
+  services.accessibility.installedApps = [];
+  await startHeadlessApp(services);
+  services.accessibility.installedApps = [{ source: 'A', label: '' }];
+
+  await services.clock.advanceTime(MINUTE_MS);
+
+  expect(services.notifications.status?.title).toBe('Running — 0 accepted today');
 });

@@ -48,6 +48,7 @@ export function selectStatus(state: RootState): Status {
     settings: state.settings,
     rule: state.rule,
     hasAccess: selectAccess(state).isGranted,
+    installedSources: state.device.installedApps.map(app => app.source),
     hasUnreadableSource: selectUnreadableSource(state) !== null,
   });
 }

@@ -8,7 +8,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { updateSettings } from '../../redux/settingsSlice';
 import { spacing } from '../../theme';
-import { useOpenSystemScreen } from '../setup/useOpenSystemScreen';
+import { useOpenSystemScreen } from '../../hooks/useOpenSystemScreen';
 
 /** Both answers lead to Setup, which `popTo` adds in place of this screen if the stack lacks it. */
 export function ConsentButtons(): ReactElement {

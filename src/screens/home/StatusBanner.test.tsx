@@ -37,6 +37,16 @@ test.each([
   expect(services.permissions.openedScreens).toEqual(['accessibility']);
 });
 
+test('does not show Running without an installed driver app', async () => {
+  const { services } = await renderDriverApp();
+  services.accessibility.installedApps = [];
+
+  await actAndFlush(() => services.device.enterForeground());
+
+  expect(screen.getByText('No supported driver app found')).toBeOnTheScreen();
+  expect(screen.queryByText('Running')).toBeNull();
+});
+
 test('asks for consent before it opens the system settings', async () => {
   const { services } = await renderDriverApp({ settings: { disclosureAccepted: false } });
 

@@ -7,14 +7,13 @@ import type { Source } from '../../domain/offer/Offer';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useServices } from '../../hooks/useServices';
+import { useOpenSystemScreen } from '../../hooks/useOpenSystemScreen';
 import { useSetRunning } from '../../hooks/useSetRunning';
 import { useVisibleSelector } from '../../hooks/useVisibleSelector';
 import { formatSource } from '../../i18n/offerFormat';
 import type { RootState } from '../../redux/AppStore';
 import { selectStatus, selectUnreadableSource } from '../../redux/selectors/statusSelectors';
 import { updateSettings } from '../../redux/settingsSlice';
-import { createSourceUpdate } from './createSourceUpdate';
 
 /** The driver app that a banner names: the unreadable one, else the first that is installed. */
 function selectBannerSource(state: RootState): Source {
@@ -28,20 +27,17 @@ export function StatusBanner(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const { permissions } = useServices();
+  const openSystemScreen = useOpenSystemScreen();
   const setRunning = useSetRunning();
   const status = useVisibleSelector(selectStatus);
   const source = useVisibleSelector(selectBannerSource);
   const installedApps = useAppSelector(state => state.device.installedApps);
-  const isDisclosureAccepted = useAppSelector(state => state.settings.disclosureAccepted);
   if (status === 'running') return null;
 
   function openAccessibilitySettings(): void {
-    if (isDisclosureAccepted) {
-      permissions.openSystemScreen('accessibility').catch(() => navigation.navigate('Setup'));
-    } else {
-      navigation.navigate('Disclosure');
-    }
+    // Setup has the help for a driver who returns with the service still off.
+    navigation.navigate('Setup');
+    openSystemScreen('accessibility');
   }
 
   const actions: Record<typeof status, () => void> = {
@@ -50,7 +46,9 @@ export function StatusBanner(): ReactElement | null {
     paused: () => setRunning(true),
     fare_not_set: () => navigation.navigate('Tabs', { screen: 'Rules' }),
     no_access: () => navigation.navigate('Access'),
-    apps_off: () => dispatch(updateSettings(createSourceUpdate(source, true))),
+    apps_not_installed: () => navigation.navigate('Support'),
+    apps_off: () =>
+      dispatch(updateSettings({ appAEnabled: source === 'A', appBEnabled: source === 'B' })),
     app_unreadable: () => navigation.navigate('Support'),
   };
   const app = formatSource(t, source, installedApps);

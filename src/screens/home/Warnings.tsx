@@ -7,7 +7,7 @@ import { isSourceEnabled } from '../../domain/settings/Settings';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { formatSource } from '../../i18n/offerFormat';
-import { selectAccess } from '../../redux/selectors/statusSelectors';
+import { selectAccess, selectStatus } from '../../redux/selectors/statusSelectors';
 
 /** The problems that the status does not cover. */
 export function Warnings(): ReactElement {
@@ -18,6 +18,9 @@ export function Warnings(): ReactElement {
   const installedApps = useAppSelector(state => state.device.installedApps);
   const areNotificationsEnabled = useAppSelector(state => state.device.areNotificationsEnabled);
   const isBatteryExempt = useAppSelector(state => state.device.isBatteryExempt);
+  const hasMissingAppsStatus = useAppSelector(
+    state => selectStatus(state) === 'apps_not_installed',
+  );
   const missingSources = SOURCES.filter(
     source =>
       isSourceEnabled(settings, source) && !installedApps.some(app => app.source === source),
@@ -25,17 +28,18 @@ export function Warnings(): ReactElement {
   return (
     <>
       <WriteFailureBanner />
-      {missingSources.map(source => (
-        <WarningBanner
-          key={source}
-          icon="cellphone-remove"
-          title={t('status.warning.notInstalled.title', {
-            app: formatSource(t, source, installedApps),
-          })}
-          message={t('status.warning.notInstalled.message')}
-          onPress={() => navigation.navigate('Support')}
-        />
-      ))}
+      {!hasMissingAppsStatus &&
+        missingSources.map(source => (
+          <WarningBanner
+            key={source}
+            icon="cellphone-remove"
+            title={t('status.warning.notInstalled.title', {
+              app: formatSource(t, source, installedApps),
+            })}
+            message={t('status.warning.notInstalled.message')}
+            onPress={() => navigation.navigate('Support')}
+          />
+        ))}
       {(accessState === 'ending_soon' || accessState === 'grace') && (
         <WarningBanner
           icon="clock-alert-outline"

@@ -8,12 +8,6 @@ import { actAndFlush, pressControl } from '../../../test/helpers/renderApp';
 import { openSettings } from '../../../test/helpers/setupActions';
 import { HOUR_MS } from '../../domain/time';
 
-// The sheet's CommonJS build loads every native module of React Native when it animates.
-jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
-  ...jest.requireActual<object>('@gorhom/bottom-sheet/mock'),
-}));
-
 async function selectOption(rowName: RegExp, optionName: string | RegExp) {
   await pressControl('button', rowName);
   await pressControl('radio', optionName);

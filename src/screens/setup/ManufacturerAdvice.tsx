@@ -6,7 +6,7 @@ import {
   type RestrictiveManufacturer,
 } from '../../domain/setup/findRestrictiveManufacturer';
 import { useServices } from '../../hooks/useServices';
-import { useOpenSystemScreen } from './useOpenSystemScreen';
+import { useOpenSystemScreen } from '../../hooks/useOpenSystemScreen';
 
 /** The other manufacturers keep their switch on a screen that no public intent opens. */
 const APP_INFO_MANUFACTURERS: readonly RestrictiveManufacturer[] = ['xiaomi', 'oppo', 'samsung'];

@@ -10,7 +10,7 @@ import { Touchable } from '../../components/Touchable';
 import type { SetupStep, StepStatus } from '../../domain/setup/setupSteps';
 import { spacing, type Tone } from '../../theme';
 import { ProblemHelp } from './ProblemHelp';
-import { useOpenSystemScreen } from './useOpenSystemScreen';
+import { useOpenSystemScreen } from '../../hooks/useOpenSystemScreen';
 import type { SetupProblem } from './useSetupActions';
 
 /** At font scale 1. With less room, the icon tile would break a title in the middle of a word. */

@@ -4,7 +4,7 @@ import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
 import { updateDevice } from '../../redux/deviceSlice';
-import { useOpenSystemScreen } from './useOpenSystemScreen';
+import { useOpenSystemScreen } from '../../hooks/useOpenSystemScreen';
 
 export type SetupProblem = 'stillOff' | 'notResponding' | 'notificationsBlocked';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../components/showToast';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAppStore } from '../../hooks/useAppStore';
-import { useServices } from '../../hooks/useServices';
-import type { SystemScreen } from '../../services/PermissionService';
+import { showToast } from '../components/showToast';
+import { useAppNavigation } from './useAppNavigation';
+import { useAppStore } from './useAppStore';
+import { useServices } from './useServices';
+import type { SystemScreen } from '../services/PermissionService';
 
 /** Until the driver has agreed, a request for the accessibility settings opens the disclosure. */
 export function useOpenSystemScreen(): (systemScreen: SystemScreen) => void {

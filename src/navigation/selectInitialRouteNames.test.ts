@@ -1,7 +1,7 @@
 import { startHeadlessApp } from '../../dev/startHeadlessApp';
 import { createDriverServices } from '../../test/helpers/startTestApp';
 import type { SettingsUpdate } from '../redux/settingsSlice';
-import { selectInitialRouteNames } from './setupScreens';
+import { selectInitialRouteNames } from './selectInitialRouteNames';
 
 test.each<[SettingsUpdate, string[]]>([
   [{ ageConfirmed: false, disclosureAccepted: false }, ['Welcome']],
