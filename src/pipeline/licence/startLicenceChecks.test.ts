@@ -95,6 +95,16 @@ test('the check at expiresAt finds a renewal', async () => {
   expect(readAccess(app)).toMatchObject({ state: 'active', remainingMs: 30 * DAY_MS });
 });
 
+test('a renewal that the store records after expiresAt is found within 5 minutes', async () => {
+  const app = await startSubscribedApp();
+  await skipTime(app, 30 * DAY_MS);
+  app.services.server.renewSubscriptions(30 * DAY_MS);
+
+  await app.services.clock.advanceTime(5 * MINUTE_MS);
+
+  expect(readAccess(app).state).toBe('active');
+});
+
 test('reconnecting ends the grace period of an expired licence', async () => {
   const app = await startAppWithKey();
   await setOnline(app, false);

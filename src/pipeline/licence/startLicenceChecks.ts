@@ -6,10 +6,18 @@ import type { PipelineContext } from '../PipelineContext';
 
 const CHECK_INTERVAL_MS = 6 * HOUR_MS;
 const RETRY_INTERVAL_MS = 15 * MINUTE_MS;
+const RENEWAL_INTERVAL_MS = 5 * MINUTE_MS;
 
 /** `expiresAt` has passed, and the server has not yet said whether the licence was renewed. */
 function selectIsExpiryUnconfirmed(state: RootState): boolean {
   return state.licence.claims?.state === 'active' && selectAccess(state).remainingMs <= 0;
+}
+
+/** The store can record a renewal some time after the old expiry. */
+function selectIsRenewalExpected(state: RootState): boolean {
+  const { kind, state: accessState, remainingMs } = selectAccess(state);
+  const isRenewing = kind === 'subscription' && state.licence.isAutoRenewing;
+  return isRenewing && accessState === 'expired' && remainingMs > -CHECK_INTERVAL_MS;
 }
 
 /** Checks now, periodically, on reconnect and at `expiresAt`. Resolves after the first check. */
@@ -24,7 +32,9 @@ export function startLicenceChecks({
     const { elapsedTime } = services.clock.readTime();
     dueElapsedTime = elapsedTime + RETRY_INTERVAL_MS;
     const hasAnswer = await store.dispatch(checkLicence());
-    if (hasAnswer) dueElapsedTime = elapsedTime + CHECK_INTERVAL_MS;
+    if (!hasAnswer) return;
+    const isRenewalExpected = selectIsRenewalExpected(store.getState());
+    dueElapsedTime = elapsedTime + (isRenewalExpected ? RENEWAL_INTERVAL_MS : CHECK_INTERVAL_MS);
   }
 
   async function runCheckIf(isDue: boolean): Promise<void> {
