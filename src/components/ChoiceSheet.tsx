@@ -6,6 +6,7 @@ import { createUseStyles } from '../hooks/createUseStyles';
 import { radii, sizes, spacing } from '../theme';
 import { OptionCard } from './OptionCard';
 import { Overlay } from './Overlay';
+import { RadioGroup } from './RadioGroup';
 import { Text } from './Text';
 
 interface ChoiceSheetProps<Value> {
@@ -31,16 +32,19 @@ export function ChoiceSheet<Value>({
   return (
     <Overlay isVisible={isVisible} onDismiss={onClose}>
       <BottomSheet
+        // TalkBack reads the library's container, background and handle as sliders, in English.
         accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        backgroundComponent={null}
+        handleComponent={null}
         enablePanDownToClose
         onClose={onClose}
-        backgroundStyle={styles.sheet}
-        handleIndicatorStyle={styles.handle}
       >
-        <BottomSheetView>
-          <View
-            role="radiogroup"
-            aria-label={title}
+        <BottomSheetView style={styles.sheet}>
+          <View style={styles.handle} />
+          <RadioGroup
+            label={title}
             style={[styles.content, { paddingBottom: insets.bottom + spacing.large }]}
           >
             <Text role="heading" variant="heading">
@@ -58,7 +62,7 @@ export function ChoiceSheet<Value>({
                 }}
               />
             ))}
-          </View>
+          </RadioGroup>
         </BottomSheetView>
       </BottomSheet>
     </Overlay>
@@ -67,12 +71,18 @@ export function ChoiceSheet<Value>({
 
 const useStyles = createUseStyles(({ colors }) => ({
   sheet: {
-    borderRadius: 0,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.card,
   },
-  handle: { backgroundColor: colors.switchOff },
+  handle: {
+    width: spacing.huge,
+    height: spacing.extraSmall,
+    alignSelf: 'center',
+    marginVertical: spacing.medium,
+    borderRadius: radii.full,
+    backgroundColor: colors.switchOff,
+  },
   content: {
     width: '100%',
     maxWidth: sizes.maxContentWidth,

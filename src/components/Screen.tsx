@@ -32,7 +32,12 @@ export function Screen({
   };
   return (
     // Android does not resize an edge-to-edge window for the keyboard.
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset.
+      keyboardVerticalOffset={-safeAreaPadding.paddingBottom}
+      style={styles.page}
+    >
       <View style={[styles.fill, safeAreaPadding]}>
         {header ? <View style={[styles.column, styles.header]}>{header}</View> : null}
         {isScrollable ? (

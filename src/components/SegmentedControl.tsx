@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createUseStyles } from '../hooks/createUseStyles';
 import { radii, sizes, spacing } from '../theme';
+import { RadioGroup } from './RadioGroup';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -21,7 +22,7 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <RadioGroup label={label} style={styles.track}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -45,7 +46,7 @@ export function SegmentedControl<Value extends string>({
           </Touchable>
         );
       })}
-    </View>
+    </RadioGroup>
   );
 }
 

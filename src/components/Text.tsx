@@ -26,10 +26,16 @@ export function Text({
         typography[variant],
         { color: colors[color], writingDirection },
         isCentered && styles.centered,
+        textProps.adjustsFontSizeToFit && styles.fitted,
         style,
       ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  // Android fits the font size but not the line height, so a view that is rounded to one pixel
+  // below its line height would shrink the font to the minimum size.
+  fitted: { paddingBottom: 1, marginBottom: -1 },
+});

@@ -96,6 +96,8 @@ const useStyles = createUseStyles(({ colors }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.page,
   },
+  // Android applies `selectTextOnFocus` at the first layout after focus. The thicker border causes
+  // that layout at once, where a later one would select the digits that have been typed.
   focusedBox: {
     paddingHorizontal: spacing.medium + borderWidths.regular - borderWidths.selected,
     borderWidth: borderWidths.selected,

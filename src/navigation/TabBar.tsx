@@ -40,7 +40,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.items}>
+      <View collapsable={false} role="tablist" style={styles.items}>
         {renderTab('Home')}
         {renderTab('Rules')}
         <PowerButton />

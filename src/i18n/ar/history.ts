@@ -11,6 +11,7 @@ export const history: ArabicTranslation<typeof english> = {
   offerCount_few: '{{count}} طلبات',
   offerCount_many: '{{count}} طلباً',
   offerCount_other: '{{count}} طلب',
+  timeAndSource: '\u200F{{time}} · {{source}}',
   daySummary: '{{offers}} · المقبولة {{acceptedCount}}',
   empty: { title: 'لم يُسجَّل أي طلب بعد.', message: 'يظهر هنا كل طلب يقرؤه لقطة، مع نتيجته وسببها.' },
   noMatch: {

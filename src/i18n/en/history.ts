@@ -4,6 +4,8 @@ export const history = {
   filter: { label: 'Outcome', all: 'All' },
   offerCount_one: '{{count}} offer',
   offerCount_other: '{{count}} offers',
+  // Android takes a text's direction from its first letter, and `source` can be in either script.
+  timeAndSource: '\u200E{{time}} · {{source}}',
   daySummary: '{{offers}} · {{acceptedCount}} accepted',
   empty: {
     title: 'No offers recorded yet.',

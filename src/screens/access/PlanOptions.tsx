@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { OptionCard } from '../../components/OptionCard';
 import { Pill } from '../../components/Pill';
+import { RadioGroup } from '../../components/RadioGroup';
 import { Text } from '../../components/Text';
 import type { Product, ProductId } from '../../services/BillingService';
 import { spacing } from '../../theme';
@@ -56,9 +57,9 @@ export function PlanOptions({
   }
 
   return (
-    <View role="radiogroup" aria-label={t('access.plans.title')} style={styles.options}>
+    <RadioGroup label={t('access.plans.title')} style={styles.options}>
       {products.map(renderOption)}
-    </View>
+    </RadioGroup>
   );
 }
 

@@ -25,7 +25,7 @@ export function PlanSkeleton(): ReactElement {
           <View style={[styles.shape, styles.price]} />
         </Card>
       ))}
-      <View style={styles.status}>
+      <View accessible style={styles.status}>
         <ActivityIndicator aria-hidden color={colors.secondaryText} />
         <Text variant="subheading" color="secondaryText">
           {t('access.plans.loading')}

@@ -25,7 +25,7 @@ export function CaptureProgress({ status }: { status: CaptureStatus }): ReactEle
     return <Banner {...RESULT_STYLES[status]} title={title} message={body} />;
   }
   return (
-    <Card isHighlighted aria-live="polite">
+    <Card isHighlighted collapsable={false} aria-live="polite">
       <RowContent icon="radar" tone="success" title={title} subtitle={body} />
       {status === 'armed' && (
         <InstructionList

@@ -41,7 +41,7 @@ export const OfferRow = memo(function OfferRow({
     >
       <View style={styles.line}>
         <Text variant="caption" color="secondaryText" numberOfLines={1} style={styles.fill}>
-          {`${formatTime(offer.receivedAt)} · ${sourceLabel}`}
+          {t('history.timeAndSource', { time: formatTime(offer.receivedAt), source: sourceLabel })}
         </Text>
         <Pill {...OUTCOME_STYLES[outcome]} label={t(`offer.outcome.${outcome}`)} />
       </View>

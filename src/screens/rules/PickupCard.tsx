@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
+import { RadioGroup } from '../../components/RadioGroup';
 import { RowContent } from '../../components/RowContent';
 import { PICKUP_LIMIT_RANGE } from '../../domain/rule/Rule';
 import { parsePickupLimitInput } from '../../domain/rule/validateRuleForm';
@@ -67,7 +68,7 @@ export function PickupCard(editing: RuleEditing): ReactElement {
         messages={error ? [t(`rules.pickup.error.${error}`, PICKUP_LIMIT_RANGE)] : []}
         ruleInForce={formatPickupLimit(t, savedLimit)}
       />
-      <View role="radiogroup" aria-label={t('rules.pickup.title')} style={styles.chips}>
+      <RadioGroup label={t('rules.pickup.title')} style={styles.chips}>
         {PRESET_LIMITS.map(preset => (
           <Chip
             key={String(preset)}
@@ -77,7 +78,7 @@ export function PickupCard(editing: RuleEditing): ReactElement {
             onPress={() => selectLimit(preset)}
           />
         ))}
-      </View>
+      </RadioGroup>
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import type { Language } from '../../domain/settings/Settings';
+import { createUseStyles } from '../../hooks/createUseStyles';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectVoiceLanguage } from '../../redux/selectors/settingsSelectors';
@@ -19,9 +20,9 @@ const INVISIBLE_OPACITY = 0.004;
 /** Android's closed picker takes few styles, so an invisible one covers an ordinary row. */
 export function VoiceLanguageRow(): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const voiceLanguage = useAppSelector(selectVoiceLanguage);
-  const title = t('settings.voice.language');
   const languageName = t(`settings.voice.languages.${voiceLanguage}`);
   return (
     <View>
@@ -29,14 +30,13 @@ export function VoiceLanguageRow(): ReactElement {
         <ListRow
           isCompact
           icon="account-voice"
-          title={title}
+          title={t('settings.voice.language')}
           value={languageName}
           trailing={<Icon name="chevron-right" color="secondaryText" />}
         />
       </View>
       <Picker
         mode="dialog"
-        prompt={title}
         accessibilityLabel={t('settings.voice.languageLabel', { languageName })}
         selectedValue={voiceLanguage}
         onValueChange={voiceLang => dispatch(updateSettings({ voiceLang }))}
@@ -55,7 +55,8 @@ export function VoiceLanguageRow(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createUseStyles(({ colors }) => ({
   picker: { width: '100%', height: '100%', opacity: INVISIBLE_OPACITY },
-  item: { fontFamily: fontFamilies.regular },
-});
+  // The dialog's own colours follow the phone's theme, which can differ from the app's.
+  item: { fontFamily: fontFamilies.regular, color: colors.text, backgroundColor: colors.card },
+}));

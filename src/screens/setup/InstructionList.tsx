@@ -7,7 +7,7 @@ import { iconSizes, radii, spacing } from '../../theme';
 export function InstructionList({ instructions }: { instructions: string[] }): ReactElement {
   const styles = useStyles();
   return (
-    <View role="list" style={styles.list}>
+    <View collapsable={false} role="list" style={styles.list}>
       {instructions.map((instruction, index) => (
         <View key={instruction} accessible role="listitem" style={styles.item}>
           <View style={styles.marker}>

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter } from 'react-native';
 import { openTrial, submitPhoneNumber } from '../../../test/helpers/accessActions';
 import { countRequests, readAccess } from '../../../test/helpers/licenceActions';
 import { actAndFlush, pressControl } from '../../../test/helpers/renderApp';
@@ -66,7 +66,16 @@ test.each([
   expect(countRequests(app, 'POST /trial')).toBe(0);
 });
 
-test('the heading makes room for the keyboard', async () => {
+test('an input error is announced to screen readers', async () => {
+  const announceMessage = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  await openTrial();
+
+  await submitPhoneNumber('');
+
+  expect(announceMessage.mock.calls).toEqual([['Enter your mobile number.']]);
+});
+
+test('the heading is hidden while the keyboard is open', async () => {
   await openTrial();
 
   await actAndFlush(() =>

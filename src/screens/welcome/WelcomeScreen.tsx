@@ -5,6 +5,7 @@ import { BrandMark } from '../../components/BrandMark';
 import { Button } from '../../components/Button';
 import { OnboardingProgress } from '../../components/OnboardingProgress';
 import { OptionCard } from '../../components/OptionCard';
+import { RadioGroup } from '../../components/RadioGroup';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
@@ -65,7 +66,7 @@ export function WelcomeScreen(): ReactElement {
         <LanguageButton />
       </View>
       <WelcomeIntroduction />
-      <View role="radiogroup" style={styles.countries}>
+      <RadioGroup label={t('settings.country.title')} style={styles.countries}>
         <SectionTitle title={t('onboarding.welcome.countryQuestion')} />
         {countryOptions.map(({ value, label, description }) => (
           <OptionCard
@@ -76,7 +77,7 @@ export function WelcomeScreen(): ReactElement {
             onPress={() => setCountry(value)}
           />
         ))}
-      </View>
+      </RadioGroup>
     </Screen>
   );
 }
