@@ -35,6 +35,7 @@ export const homeStates: ScreenState[] = [
   createState('paused', { settings: { running: false } }),
   { name: 'fare-not-set', driver: { rule: { minFare: null, maxPickupMin: null } } },
   createState('no-access', { licence: { state: 'expired' } }),
+  createState('paused-expired', { settings: { running: false }, licence: { state: 'expired' } }),
   createState('apps-off', { settings: { appAEnabled: false, appBEnabled: false } }),
   {
     ...createState('app-unreadable'),

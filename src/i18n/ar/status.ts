@@ -75,5 +75,7 @@ export const status: ArabicTranslation<typeof english> = {
       title: 'تفعيلك يحتاج إلى تجديد',
       message: 'سيتوقف القبول خلال أقل من يوم. اضغط للتجديد.',
     },
+    expired: { title: 'انتهى ترخيصك', message: 'اضغط للتجديد.' },
+    revoked: { title: 'تم إيقاف ترخيصك', message: 'اضغط لتفعيل لقطة من جديد.' },
   },
 };

@@ -75,5 +75,7 @@ export const status = {
       title: 'Your access needs renewing',
       message: 'Accepting stops within a day. Tap to renew.',
     },
+    expired: { title: 'Your access has ended', message: 'Tap to renew.' },
+    revoked: { title: 'Your access was stopped', message: 'Tap to get access again.' },
   },
 };

@@ -49,3 +49,18 @@ test('removes the storage warning when its retry succeeds', async () => {
 
   expect(screen.queryByText('Could not save to this phone')).toBeNull();
 });
+
+test.each([
+  ['expired', 'Your access has ended'],
+  ['revoked', 'Your access was stopped'],
+] as const)('warns of licence state=%s while paused', async (state, expectedTitle) => {
+  await renderDriverApp({ licence: { state }, settings: { running: false } });
+
+  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+});
+
+test('does not repeat an expiry that the status banner reports', async () => {
+  await renderDriverApp({ licence: { state: 'expired' } });
+
+  expect(screen.queryByText('Your access has ended')).toBeNull();
+});

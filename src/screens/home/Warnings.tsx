@@ -18,9 +18,7 @@ export function Warnings(): ReactElement {
   const installedApps = useAppSelector(state => state.device.installedApps);
   const areNotificationsEnabled = useAppSelector(state => state.device.areNotificationsEnabled);
   const isBatteryExempt = useAppSelector(state => state.device.isBatteryExempt);
-  const hasMissingAppsStatus = useAppSelector(
-    state => selectStatus(state) === 'apps_not_installed',
-  );
+  const status = useAppSelector(selectStatus);
   const missingSources = SOURCES.filter(
     source =>
       isSourceEnabled(settings, source) && !installedApps.some(app => app.source === source),
@@ -28,7 +26,7 @@ export function Warnings(): ReactElement {
   return (
     <>
       <WriteFailureBanner />
-      {!hasMissingAppsStatus &&
+      {status !== 'apps_not_installed' &&
         missingSources.map(source => (
           <WarningBanner
             key={source}
@@ -40,7 +38,7 @@ export function Warnings(): ReactElement {
             onPress={() => navigation.navigate('Support')}
           />
         ))}
-      {(accessState === 'ending_soon' || accessState === 'grace') && (
+      {status !== 'no_access' && accessState !== 'active' && accessState !== 'none' && (
         <WarningBanner
           icon="clock-alert-outline"
           title={t(`status.warning.${accessState}.title`)}
