@@ -8,7 +8,7 @@ test('switches to Arabic and right-to-left without leaving the screen', async ()
 
   await actAndFlush(() => store.dispatch(updateSettings({ language: 'ar' })));
 
-  expect(screen.getByText('أقصى وقت للوصول')).toHaveStyle({ writingDirection: 'rtl' });
+  expect(screen.getByText('أقصى وقت للوصول للراكب')).toHaveStyle({ writingDirection: 'rtl' });
 });
 
 test('applies the dark appearance', async () => {

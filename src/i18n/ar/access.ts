@@ -4,7 +4,7 @@ import type { access as english } from '../en/access';
 export const access: ArabicTranslation<typeof english> = {
   title: { withoutAccess: 'فعّل لقطة', withAccess: 'ترخيصك' },
   subtitle: {
-    trialAvailable: 'جرّب دواماً كاملاً قبل أن تدفع.',
+    trialAvailable: 'جرّبه يوماً كاملاً قبل أن تدفع.',
     withoutAccess: 'قبول الطلبات يحتاج إلى ترخيص ساري المفعول.',
     withAccess: 'يستطيع لقطة قبول الطلبات المطابقة لشروطك.',
     endingSoon: 'جدّد قبل الانتهاء حتى لا يفوتك طلب مناسب.',
@@ -49,7 +49,7 @@ export const access: ArabicTranslation<typeof english> = {
     monthlyPrice: '{{amount}} {{currency}} شهرياً',
     saving: 'وفّر {{percent}}%',
     subscribe: 'اشترك',
-    purchasing: 'بانتظار المتجر…',
+    purchasing: 'بانتظار Google Play…',
     terms: 'يتجدد حتى تلغيه من Google Play.',
     startsToday: 'يبدأ الاشتراك اليوم، ولا تُضاف إليه مدتك المتبقية.',
     loading: 'جارٍ تحميل الأسعار',
@@ -99,7 +99,7 @@ export const access: ArabicTranslation<typeof english> = {
     support: 'راسل الدعم',
   },
   unchanged: 'لا جديد حتى الآن',
-  link: { key: 'لدي مفتاح', keyHint: 'تفعيل مفتاح الترخيص', help: 'تحتاج مساعدة؟' },
+  link: { key: 'لديّ مفتاح', keyHint: 'تفعيل مفتاح الترخيص', help: 'تحتاج مساعدة؟' },
   failure: {
     unreachable: {
       title: 'تعذّر الاتصال بالخادم، حاول مرة أخرى',

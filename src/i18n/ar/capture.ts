@@ -50,7 +50,7 @@ export const capture: ArabicTranslation<typeof english> = {
     },
     fields: {
       fare: 'الأجرة',
-      pickupMin: 'وقت الوصول',
+      pickupMin: 'وقت الوصول للراكب',
       distanceKm: 'المسافة',
       pickup: 'مكان الراكب',
       destination: 'الوجهة',

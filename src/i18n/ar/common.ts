@@ -7,7 +7,7 @@ export const common: ArabicTranslation<typeof english> = {
   cancel: 'إلغاء',
   close: 'إغلاق',
   continue: 'متابعة',
-  retry: 'أعد المحاولة',
+  retry: 'حاول مرة أخرى',
   loading: 'جارٍ التحميل',
   offline: 'بلا إنترنت',
   step: 'الخطوة {{stepNumber}} من {{stepCount}}',

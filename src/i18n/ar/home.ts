@@ -9,10 +9,10 @@ export const home: ArabicTranslation<typeof english> = {
     none: 'غير مفعّل',
     subscribed: 'مشترك',
     grace: 'جدّد الآن',
-    expired: 'انتهى التفعيل',
-    revoked: 'أُلغي التفعيل',
+    expired: 'الترخيص منتهٍ',
+    revoked: 'الترخيص موقوف',
   },
-  todayFares: 'أجور اليوم المقبولة',
+  todayFares: 'الأجور المقبولة اليوم',
   masterSwitch: {
     label: 'القبول التلقائي',
     running: 'يقبل ما يطابق شروطك',
@@ -31,7 +31,7 @@ export const home: ArabicTranslation<typeof english> = {
     confirm: 'نعم',
     decline: 'لا، شكراً',
   },
-  rule: { fare: 'الأجرة', pickup: 'الوصول' },
+  rule: { fare: 'الأجرة', pickup: 'الوصول للراكب' },
   latestOffers: 'آخر الطلبات',
   seeAll: 'عرض الكل',
   empty: {

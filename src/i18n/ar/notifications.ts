@@ -17,7 +17,7 @@ export const notifications: ArabicTranslation<typeof english> = {
       title: 'لا يوجد تطبيق سائق',
       body: 'لم نجد تطبيق سائق مدعوماً على هاتفك.',
     },
-    apps_off: { title: 'تطبيقات السائق موقوفة', body: 'شغّل تطبيقاً لقبول طلباته.' },
+    apps_off: { title: 'التطبيقات مطفأة في لقطة', body: 'شغّل تطبيقاً لقبول طلباته.' },
     app_unreadable: {
       title: 'تتعذّر قراءة الطلبات',
       body: 'تابع تطبيق السائق واقبل الطلبات بنفسك.',

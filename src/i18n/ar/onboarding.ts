@@ -5,7 +5,7 @@ export const onboarding: ArabicTranslation<typeof english> = {
   welcome: {
     headline: 'عينك على الطريق.',
     headlineAccent: 'والطلب المناسب علينا.',
-    introduction: 'حدّد الأجرة ووقت الوصول مرة واحدة، ولقطة يقبل الطلبات التي تناسبك.',
+    introduction: 'حدّد الأجرة ووقت الوصول للراكب مرة واحدة، ولقطة يقبل الطلبات التي تناسبك.',
     countryQuestion: 'أين تعمل؟',
     ageConfirmation: 'عمري 18 سنة أو أكثر',
   },
@@ -33,24 +33,24 @@ export const onboarding: ArabicTranslation<typeof english> = {
     progress_many: 'أنجزت {{count}} خطوة من 3. نعيدك إلى هنا بعد كل خطوة.',
     progress_other: 'أنجزت {{count}} خطوة من 3. نعيدك إلى هنا بعد كل خطوة.',
     complete: 'أنجزت الخطوات الثلاث كلها.',
-    status: { done: 'تم', pending: 'متبقٍ', skipped: 'مؤجّل', not_responding: 'متوقفة' },
+    status: { done: 'تم', pending: 'متبقٍ', skipped: 'مؤجّل', not_responding: 'لا تستجيب' },
     steps: {
       accessibility: {
         title: 'إمكانية الوصول',
-        description: 'لقراءة الطلبات والضغط على قبول',
+        description: 'لقراءة الطلبات والضغط على «قبول»',
         action: 'افتح إعدادات إمكانية الوصول',
       },
       notifications: {
         title: 'الإشعارات',
         description: 'لعرض الرحلات المقبولة وزر الإيقاف',
         action: 'اسمح بالإشعارات',
-        skip: 'تخطَّ الإشعارات الآن',
+        skip: 'أجّل خطوة الإشعارات',
       },
       battery: {
         title: 'البطارية',
         description: 'ليبقى لقطة يعمل طوال الدوام',
         action: 'افتح إعدادات البطارية',
-        skip: 'تخطَّ البطارية الآن',
+        skip: 'أجّل خطوة البطارية',
       },
     },
     openNotificationSettings: 'افتح إعدادات الإشعارات',
@@ -69,7 +69,7 @@ export const onboarding: ArabicTranslation<typeof english> = {
     },
     notificationsBlocked: {
       title: 'الإشعارات محظورة',
-      body: 'لن يسألك هاتفك مرة أخرى. شغّل إشعارات لقطة من إعداداته.',
+      body: 'لن يسألك هاتفك مرة أخرى. شغّل إشعارات لقطة من إعدادات الهاتف.',
     },
     capture: { title: 'التقاط الشاشة (اختياري)', description: 'لحفظ شاشة طلب عند وجود مشكلة' },
     advice: {

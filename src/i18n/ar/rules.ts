@@ -43,9 +43,9 @@ export const rules: ArabicTranslation<typeof english> = {
     },
   },
   pickup: {
-    title: 'أقصى وقت للوصول',
+    title: 'أقصى وقت للوصول للراكب',
     description: 'اتركه فارغاً لقبول أي وقت',
-    field: 'أقصى وقت للوصول بالدقائق',
+    field: 'أقصى وقت للوصول للراكب بالدقائق',
     unit_zero: 'دقيقة',
     unit_one: 'دقيقة',
     unit_two: 'دقيقة',
@@ -74,7 +74,7 @@ export const rules: ArabicTranslation<typeof english> = {
     title_many: 'يطابق شروطك {{matchCount}} من {{count}} طلباً',
     title_other: 'يطابق شروطك {{matchCount}} من {{count}} طلب',
     average: 'آخر 7 أيام · متوسط الأجرة {{averageFare}}',
-    noMatch: 'آخر 7 أيام · جرّب توسيع الأجرة أو زيادة وقت الوصول',
+    noMatch: 'آخر 7 أيام · جرّب تعديل الأجرة أو زيادة وقت الوصول للراكب',
     noOffers: 'عندما تصلك طلبات، سترى هنا كم منها يطابق شروطك.',
   },
 };

@@ -15,13 +15,13 @@ export const settings: ArabicTranslation<typeof english> = {
     languageLabel: 'لغة الصوت: {{languageName}}',
     languages: { ar: 'العربية', en: 'الإنجليزية' },
     test: 'جرّب الصوت',
-    quietOnSilent: 'بلا صوت في الصامت أو الاهتزاز',
+    quietOnSilent: 'بلا صوت على الصامت أو الاهتزاز',
     spoken: 'هذه رحلة تجريبية. لا تسمع شيئاً؟ ارفع الصوت.',
     muted: 'هاتفك على الصامت أو الاهتزاز، لذلك لن تسمع صوتاً.',
     failed: 'تعذّر تشغيل الصوت. حاول مرة أخرى.',
     missing: {
       title: { ar: 'لا يوجد صوت عربي على هاتفك', en: 'لا يوجد صوت إنجليزي على هاتفك' },
-      body: 'لن تسمع الرحلات حتى تنزّل صوتاً. يستخدم لقطة أصواتاً تعمل بدون إنترنت فقط، لتبقى العناوين على هاتفك.',
+      body: 'لن تسمع الرحلات حتى تنزّل صوتاً. يستخدم لقطة أصواتاً تعمل بلا إنترنت فقط، لتبقى العناوين على هاتفك.',
       action: 'نزّل صوتاً',
       openFailed: 'ابحث في إعدادات هاتفك عن «تحويل النص إلى كلام».',
     },
@@ -45,12 +45,12 @@ export const settings: ArabicTranslation<typeof english> = {
       description: 'ريال سعودي · التطبيق أ',
       changeTitle: 'تغيير الدولة إلى السعودية؟',
       changeMessage:
-        'ستصبح العملة الريال السعودي، ويتوقف التطبيق ب، ويُمسح شرط الأجرة. لن يُقبل أي طلب حتى تحدّد أجرة جديدة.',
+        'ستصبح العملة الريال السعودي، ويُطفأ التطبيق ب، ويُمسح شرط الأجرة. لن يُقبل أي طلب حتى تحدّد أجرة جديدة.',
     },
     confirm: 'تغيير',
   },
-  language: { title: 'اللغة', system: 'حسب النظام', ar: 'العربية', en: 'English' },
-  appearance: { title: 'المظهر', system: 'حسب النظام', light: 'فاتح', dark: 'داكن' },
+  language: { title: 'اللغة', system: 'حسب الهاتف', ar: 'العربية', en: 'English' },
+  appearance: { title: 'المظهر', system: 'حسب الهاتف', light: 'فاتح', dark: 'داكن' },
   setup: { title: 'تجهيز الهاتف', progress: '{{doneCount}} من 3' },
   clearHistory: {
     title: 'مسح السجل',
@@ -111,7 +111,7 @@ export const settings: ArabicTranslation<typeof english> = {
     sent: {
       title: 'كل ما يُرسل من هاتفك',
       licence: {
-        title: 'للتحقق من التفعيل',
+        title: 'للتحقق من ترخيصك',
         body: 'معرّف الجهاز وإصدار التطبيق، ومفتاح الترخيص إذا أدخلته. ومثل أي موقع، يرى خادمنا عنوان IP الخاص بك.',
       },
       trial: {

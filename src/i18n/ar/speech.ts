@@ -27,7 +27,7 @@ export const speech: ArabicTranslation<typeof english> = {
   fils_zero: '{{count}} فلس',
   fils_one: 'فلس واحد',
   fils_two: 'فلسان',
-  fils_few: '{{count}} فلوس',
+  fils_few: '{{count}} فلسات',
   fils_many: '{{count}} فلساً',
   fils_other: '{{count}} فلس',
   riyals_zero: '{{count}} ريال',

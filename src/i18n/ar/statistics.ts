@@ -3,7 +3,7 @@ import type { statistics as english } from '../en/statistics';
 
 export const statistics: ArabicTranslation<typeof english> = {
   title: 'الإحصاءات',
-  subtitle: 'الطلبات التي قرأها لقطة وقبلها.',
+  subtitle: 'الطلبات التي وصلتك والمقبول منها.',
   period: { label: 'الفترة', today: 'اليوم', last7Days: '7 أيام', last30Days: '30 يوماً' },
   totalFares: 'مجموع الأجور المقبولة',
   figure: { received: 'الطلبات', accepted: 'المقبولة', average: 'المتوسط', rate: 'النسبة' },

@@ -10,7 +10,7 @@ export const status: ArabicTranslation<typeof english> = {
     fare_not_set: 'لم تحدّد الأجرة',
     no_access: 'غير مفعّل',
     apps_not_installed: 'لا يوجد تطبيق سائق',
-    apps_off: 'التطبيقات موقوفة',
+    apps_off: 'التطبيقات مطفأة',
     app_unreadable: 'تتعذّر قراءة الطلبات',
     running: 'يعمل',
   },
@@ -33,7 +33,7 @@ export const status: ArabicTranslation<typeof english> = {
     fare_not_set: {
       title: 'حدّد أجرتك لتبدأ',
       message: 'لن يقبل لقطة أي طلب قبل أن يعرف الأجرة التي تناسبك.',
-      action: 'حدّد الأجرة',
+      action: 'حدّد أجرتك',
     },
     no_access: {
       title: 'لقطة يحتاج إلى تفعيل',
@@ -68,11 +68,11 @@ export const status: ArabicTranslation<typeof english> = {
     },
     notInstalled: {
       title: 'لم نجد {{app}} على هاتفك',
-      message: 'ثبّته أو أوقفه هنا. إن كان مثبّتاً فاضغط لمراسلة الدعم.',
+      message: 'ثبّته أو أطفئه هنا. إن كان مثبّتاً فاضغط لمراسلة الدعم.',
     },
-    ending_soon: { title: 'تفعيلك ينتهي قريباً', message: 'اضغط ليستمر قبول الطلبات.' },
+    ending_soon: { title: 'ترخيصك ينتهي قريباً', message: 'اضغط ليستمر قبول الطلبات.' },
     grace: {
-      title: 'تفعيلك يحتاج إلى تجديد',
+      title: 'ترخيصك يحتاج إلى تجديد',
       message: 'سيتوقف القبول خلال أقل من يوم. اضغط للتجديد.',
     },
     expired: { title: 'انتهى ترخيصك', message: 'اضغط للتجديد.' },
