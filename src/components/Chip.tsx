@@ -7,19 +7,14 @@ import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
-  /** For screen readers, where `label` alone is unclear. */
-  accessibilityLabel?: string;
+  /** For screen readers. */
+  accessibilityLabel: string;
   isSelected: boolean;
   onPress: () => void;
 }
 
 /** One of a row of presets. Chips grow to fill their row. */
-export function Chip({
-  label,
-  accessibilityLabel = label,
-  isSelected,
-  onPress,
-}: ChipProps): ReactElement {
+export function Chip({ label, accessibilityLabel, isSelected, onPress }: ChipProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable

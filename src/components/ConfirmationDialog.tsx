@@ -4,10 +4,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../theme';
 import { Button } from './Button';
 import { Card } from './Card';
+import { CenteredHeading } from './CenteredHeading';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Overlay } from './Overlay';
-import { Text } from './Text';
 
 interface ConfirmationDialogProps {
   isVisible: boolean;
@@ -41,12 +41,7 @@ export function ConfirmationDialog({
       <Card style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
           <IconTile icon={icon} size="large" tone={isDestructive ? 'danger' : 'accent'} />
-          <Text role="heading" variant="heading" isCentered>
-            {title}
-          </Text>
-          <Text color="secondaryText" isCentered>
-            {message}
-          </Text>
+          <CenteredHeading title={title} message={message} />
         </ScrollView>
         <View style={styles.buttons}>
           <Button

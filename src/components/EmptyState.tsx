@@ -2,13 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import { Button } from './Button';
+import { CenteredHeading } from './CenteredHeading';
 import type { LabeledAction } from './LabeledAction';
-import { Text } from './Text';
 
 interface EmptyStateProps {
   illustration: ReactNode;
   title: string;
-  message?: string;
+  message: string;
   action?: LabeledAction;
 }
 
@@ -21,16 +21,7 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       {illustration}
-      <View style={styles.texts}>
-        <Text role="heading" variant="heading" isCentered>
-          {title}
-        </Text>
-        {message !== undefined && (
-          <Text color="secondaryText" isCentered>
-            {message}
-          </Text>
-        )}
-      </View>
+      <CenteredHeading title={title} message={message} />
       {action && <Button {...action} style={styles.action} />}
     </View>
   );
@@ -44,6 +35,5 @@ const styles = StyleSheet.create({
     gap: spacing.large,
     padding: spacing.large,
   },
-  texts: { alignSelf: 'stretch', gap: spacing.extraSmall },
   action: { paddingHorizontal: spacing.huge },
 });

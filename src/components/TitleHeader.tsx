@@ -5,7 +5,7 @@ import { Text } from './Text';
 
 interface TitleHeaderProps {
   title: string;
-  subtitle?: string;
+  subtitle: string;
   trailing?: ReactNode;
 }
 
@@ -18,11 +18,10 @@ export function TitleHeader({ title, subtitle, trailing }: TitleHeaderProps): Re
         </Text>
         {trailing}
       </View>
-      {subtitle !== undefined && (
-        <Text variant="bodySmall" color="secondaryText">
-          {subtitle}
-        </Text>
-      )}
+
+      <Text variant="bodySmall" color="secondaryText">
+        {subtitle}
+      </Text>
     </View>
   );
 }

@@ -4,18 +4,18 @@ import { useWindowDimensions } from 'react-native';
 import { BackHeader } from '../../components/BackHeader';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { CenteredHeading } from '../../components/CenteredHeading';
 import type { IconName } from '../../components/Icon';
 import type { IllustrationProps } from '../../components/illustrations/IllustrationBackdrop';
 import type { LabeledAction } from '../../components/LabeledAction';
 import { Screen } from '../../components/Screen';
-import { CenteredHeading } from './CenteredHeading';
 import { GrantSuccess } from './GrantSuccess';
 import { OfflineRow } from './OfflineRow';
 import { RequestFailureBanner } from './RequestFailureBanner';
 import type { GrantForm } from './useGrantForm';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
-/** Of the window's height. It leaves room for a refusal below the field on a small phone. */
+/** Of the window's height. It leaves space for a refusal below the field on a small phone. */
 const ILLUSTRATION_HEIGHT_RATIO = 0.17;
 
 interface GrantFormLayoutProps<Refusal> {
@@ -64,6 +64,7 @@ export function GrantFormLayout<Refusal>({
         <>
           <Illustration height={height * ILLUSTRATION_HEIGHT_RATIO} />
           <CenteredHeading
+            variant="title"
             title={t(`access.${kind}.heading`)}
             message={t(`access.${kind}.message`)}
           />

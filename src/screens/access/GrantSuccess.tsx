@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { CenteredHeading } from '../../components/CenteredHeading';
 import { SuccessIllustration } from '../../components/illustrations/SuccessIllustration';
 import { Screen } from '../../components/Screen';
 import type { GrantKind } from '../../domain/licence/getAccess';
@@ -10,7 +11,6 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useServices } from '../../hooks/useServices';
 import { selectAccess } from '../../redux/selectors/statusSelectors';
 import { spacing } from '../../theme';
-import { CenteredHeading } from './CenteredHeading';
 import { LicenceCard } from './LicenceCard';
 import { useFinishAccess } from './useFinishAccess';
 
@@ -35,6 +35,7 @@ export function GrantSuccess({ kind }: { kind: GrantKind }): ReactElement {
       <View style={styles.content}>
         <SuccessIllustration />
         <CenteredHeading
+          variant="title"
           title={title}
           message={t(isFareSet ? 'access.subtitle.withAccess' : 'access.success.fareMissing')}
         />

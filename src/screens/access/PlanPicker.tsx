@@ -15,7 +15,7 @@ import type { StoreActions } from './useStoreActions';
 export function PlanPicker({ actions }: { actions: StoreActions }): ReactElement {
   const { t } = useTranslation();
   const { result, reloadProducts } = useProducts();
-  const [chosenId, setChosenId] = useState<ProductId | null>(null);
+  const [selectedId, setSelectedId] = useState<ProductId | null>(null);
 
   if (result?.status === 'unavailable') {
     return (
@@ -30,7 +30,7 @@ export function PlanPicker({ actions }: { actions: StoreActions }): ReactElement
 
   const products = result?.status === 'success' ? [...result.products] : [];
   products.sort((left, right) => getMonthlyPriceMicros(left) - getMonthlyPriceMicros(right));
-  const productId = chosenId ?? products[0]?.productId;
+  const productId = selectedId ?? products[0]?.productId;
   const isPurchasing = actions.runningType === 'purchase';
 
   return (
@@ -50,7 +50,7 @@ export function PlanPicker({ actions }: { actions: StoreActions }): ReactElement
           products={products}
           selectedId={productId}
           isDisabled={isPurchasing}
-          onSelect={setChosenId}
+          onSelect={setSelectedId}
         />
       )}
       <StoreResultBanner actions={actions} />

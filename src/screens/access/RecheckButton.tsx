@@ -7,7 +7,7 @@ import type { AppThunk, RootState } from '../../redux/AppStore';
 
 interface RecheckButtonProps {
   runCheck: () => AppThunk<Promise<unknown>>;
-  /** The value that the driver hopes the check will change. */
+  /** A toast reports a check that leaves this value unchanged. */
   selectStatus: (state: RootState) => string;
 }
 

@@ -88,7 +88,7 @@ describe('a purchase', () => {
     ['Could not confirm your payment', 2, ({ server }) => (server.mode = 'refuse')],
     ['Waiting for payment', 0, ({ billing }) => (billing.outcome = 'pending')],
     ['Confirming your payment', 0, ({ network }) => network.setOnline(false)],
-  ])('can end in "%s" with %d plans on offer', async (text, planCount, changeServices) => {
+  ])('can end in "%s" with %d plans shown', async (text, planCount, changeServices) => {
     await subscribeAfter(changeServices);
 
     expect(screen.getByText(text)).toBeOnTheScreen();
@@ -198,7 +198,7 @@ describe('Manage subscription', () => {
     ]);
   });
 
-  test('says so if the store cannot be opened', async () => {
+  test('shows an error if the store cannot be opened', async () => {
     await openAccess(SUBSCRIBER, ({ device }) => (device.canOpenUrls = false));
 
     await pressControl('button', /Manage subscription/);

@@ -9,7 +9,7 @@ import {
 } from '../../redux/purchaseThunks';
 import type { ProductId } from '../../services/BillingService';
 
-export type StoreRequest = { type: 'purchase'; productId: ProductId } | { type: 'restore' };
+type StoreRequest = { type: 'purchase'; productId: ProductId } | { type: 'restore' };
 
 export interface StoreActions {
   runningType: StoreRequest['type'] | null;

@@ -63,7 +63,7 @@ test('renders only the first rows of a tree with 2,000 nodes', async () => {
   expect(screen.getAllByTestId('node-row')).toHaveLength(20);
 });
 
-test('says so when the stored tree is malformed', async () => {
+test('shows an error when the stored tree is malformed', async () => {
   await openDetail({ ...createCapture(), nodeTreeJson: '{"source":"A","windows":[null]}' });
 
   expect(screen.getByText('This capture cannot be opened')).toBeOnTheScreen();

@@ -3,10 +3,15 @@ import { DeviceEventEmitter } from 'react-native';
 import { actAndFlush, pressControl } from '../../../test/helpers/renderApp';
 import { openDisclosure, openSettings } from '../../../test/helpers/setupActions';
 
-test('opens no system screen and reads no app before an answer', async () => {
+test('opens no system screen before an answer', async () => {
   const { services } = await openDisclosure();
 
   expect(services.permissions.openedScreens).toEqual([]);
+});
+
+test('reads no app before an answer', async () => {
+  const { services } = await openDisclosure();
+
   expect(services.accessibility.allowedSources).toEqual([]);
 });
 
@@ -49,6 +54,14 @@ test('opens no system screen after "I agree" if the service already runs', async
   await pressControl('button', 'I agree');
 
   expect(services.permissions.openedScreens).toEqual([]);
+});
+
+test('allows reading the driver apps after "I agree"', async () => {
+  const { services } = await openDisclosure();
+  await actAndFlush(() => services.accessibility.setState('running'));
+
+  await pressControl('button', 'I agree');
+
   expect(services.accessibility.allowedSources).toEqual(['A', 'B']);
 });
 

@@ -11,12 +11,19 @@ test('explains what to do on the first day', async () => {
   expect(screen.getByText('No offers yet')).toBeOnTheScreen();
 });
 
-test('shows a new offer in the figures and the latest offers', async () => {
+test("adds a new offer to today's fares", async () => {
   const app = await renderDriverApp();
 
   await actAndFlush(() => sendOffer(app));
 
   expect(screen.getByLabelText('Accepted fares today: 3.450 JOD')).toBeOnTheScreen();
+});
+
+test('lists a new offer among the latest offers', async () => {
+  const app = await renderDriverApp();
+
+  await actAndFlush(() => sendOffer(app));
+
   expect(screen.getByText('12:00 · Accepted')).toBeOnTheScreen();
 });
 

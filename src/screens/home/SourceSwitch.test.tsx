@@ -9,13 +9,21 @@ test("says when each app's last offer was read", async () => {
   expect(screen.getByLabelText('Driver App B')).toHaveTextContent(/No offer read yet/);
 });
 
-test('describes each app as the phone reports it', async () => {
+test('names an app by its installed label', async () => {
   const { services } = await renderDriverApp();
   services.accessibility.installedApps = [{ source: 'A', label: 'City Driver' }];
 
   await actAndFlush(() => services.device.enterForeground());
 
   expect(screen.getByRole('switch', { name: 'City Driver' })).toBeChecked();
+});
+
+test('marks an app that is not installed', async () => {
+  const { services } = await renderDriverApp();
+  services.accessibility.installedApps = [{ source: 'A', label: '' }];
+
+  await actAndFlush(() => services.device.enterForeground());
+
   expect(screen.getByLabelText('Driver App B')).toHaveTextContent(/Not installed on this phone/);
 });
 

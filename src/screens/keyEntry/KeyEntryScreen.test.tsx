@@ -26,12 +26,19 @@ test('success leads to Rules if no fare is set', async () => {
   expect(screen.getByRole('tab', { name: 'Rules' })).toBeSelected();
 });
 
-test('typed characters are grouped and counted', async () => {
+test('typed characters are grouped in fours', async () => {
   await openKeyEntry();
 
   fireEvent.changeText(screen.getByLabelText('Key'), 'w7mq4k');
 
   expect(screen.getByLabelText('Key')).toHaveDisplayValue('W7MQ-4K');
+});
+
+test('typed characters are counted', async () => {
+  await openKeyEntry();
+
+  fireEvent.changeText(screen.getByLabelText('Key'), 'w7mq4k');
+
   expect(screen.getByText('6 of 16')).toBeOnTheScreen();
 });
 

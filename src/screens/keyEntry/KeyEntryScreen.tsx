@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { KeyIllustration } from '../../components/illustrations/KeyIllustration';
 import { showToast } from '../../components/showToast';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { formatKey, KEY_LENGTH, normalizeKey, parseKey } from '../../domain/licence/licenceKey';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useServices } from '../../hooks/useServices';
 import { activateKey } from '../../redux/licenceThunks';
 import { spacing } from '../../theme';
@@ -21,7 +22,7 @@ const FULL_SIZE_MIN_WIDTH = 320;
 export function KeyEntryScreen(): ReactElement {
   const { t } = useTranslation();
   const { device } = useServices();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow(FULL_SIZE_MIN_WIDTH);
   const plansAction = usePlansAction();
   const supportAction = useSupportAction();
   const form = useGrantForm('key', parseKey, activateKey);
@@ -54,7 +55,7 @@ export function KeyEntryScreen(): ReactElement {
           onSubmitEditing={form.submitText}
           readOnly={status.name === 'sending'}
           error={status.name === 'invalid' ? t(`access.key.error.${status.error}`) : null}
-          textVariant={width / fontScale < FULL_SIZE_MIN_WIDTH ? 'figureSmall' : 'figure'}
+          textVariant={isNarrow ? 'figureSmall' : 'figure'}
           isLeftToRight
           // A Latin keyboard without word composition, which repeats letters in reformatted text.
           keyboardType="visible-password"

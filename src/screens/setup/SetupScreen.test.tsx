@@ -136,7 +136,6 @@ describe('battery step', () => {
 
     await pressControl('button', 'Allow notifications');
 
-    expect(screen.getByText(/^2 of 3 steps done/)).toBeOnTheScreen();
     expect(getButton('Continue')).toBeDisabled();
   });
 
@@ -150,6 +149,14 @@ describe('battery step', () => {
 
     expect(getButton('Open battery settings')).toBeOnTheScreen();
   });
+});
+
+test('counts the steps that are done', async () => {
+  await openSetupWithRunningService();
+
+  await pressControl('button', 'Allow notifications');
+
+  expect(screen.getByText(/^2 of 3 steps done/)).toBeOnTheScreen();
 });
 
 test('continues to Access when every step is done or skipped', async () => {

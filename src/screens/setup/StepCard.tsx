@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import type { IconName } from '../../components/Icon';
@@ -8,12 +8,13 @@ import { Pill } from '../../components/Pill';
 import { RowContent } from '../../components/RowContent';
 import { Touchable } from '../../components/Touchable';
 import type { SetupStep, StepStatus } from '../../domain/setup/setupSteps';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing, type Tone } from '../../theme';
 import { ProblemHelp } from './ProblemHelp';
 import { useOpenSystemScreen } from '../../hooks/useOpenSystemScreen';
 import type { SetupProblem } from './useSetupActions';
 
-/** At font scale 1. With less room, the icon tile would break a title in the middle of a word. */
+/** At font scale 1. In a narrower window, the icon tile would break a title in the middle of a word. */
 const MIN_ICON_WINDOW_WIDTH = 290;
 
 const STEP_ICONS: Record<SetupStep, IconName> = {
@@ -22,7 +23,7 @@ const STEP_ICONS: Record<SetupStep, IconName> = {
   battery: 'battery-heart-variant',
 };
 
-const STATUS_STYLES: Record<StepStatus, { tone: Tone; icon: IconName }> = {
+const STEP_STATUS_STYLES: Record<StepStatus, { tone: Tone; icon: IconName }> = {
   done: { tone: 'success', icon: 'check' },
   pending: { tone: 'warning', icon: 'clock-outline' },
   skipped: { tone: 'neutral', icon: 'minus' },
@@ -46,9 +47,9 @@ export function StepCard({
 }: StepCardProps): ReactElement {
   const { t } = useTranslation();
   const openSystemScreen = useOpenSystemScreen();
-  const { width, fontScale } = useWindowDimensions();
-  const shownStatus = isCurrent && status === 'skipped' ? 'pending' : status;
-  const { tone, icon } = STATUS_STYLES[shownStatus];
+  const isNarrow = useIsNarrowWindow(MIN_ICON_WINDOW_WIDTH);
+  const displayedStatus = isCurrent && status === 'skipped' ? 'pending' : status;
+  const { tone, icon } = STEP_STATUS_STYLES[displayedStatus];
   const actionLabel =
     problem === 'notificationsBlocked'
       ? t('onboarding.setup.openNotificationSettings')
@@ -57,12 +58,12 @@ export function StepCard({
     <Card isHighlighted={isCurrent}>
       <Touchable role="button" onPress={() => onOpen()} style={styles.summary}>
         <RowContent
-          icon={width / fontScale < MIN_ICON_WINDOW_WIDTH ? undefined : STEP_ICONS[step]}
+          icon={isNarrow ? undefined : STEP_ICONS[step]}
           tone={tone}
           title={t(`onboarding.setup.steps.${step}.title`)}
           subtitle={t(`onboarding.setup.steps.${step}.description`)}
           trailing={
-            <Pill tone={tone} icon={icon} label={t(`onboarding.setup.status.${shownStatus}`)} />
+            <Pill tone={tone} icon={icon} label={t(`onboarding.setup.status.${displayedStatus}`)} />
           }
         />
       </Touchable>

@@ -47,7 +47,7 @@ test('opens the configured link with the support ID and the app version', async 
   ]);
 });
 
-test('says so when no app can open the link', async () => {
+test('shows an error when no app can open the link', async () => {
   const { services } = await openSupport();
   services.device.canOpenUrls = false;
 
@@ -66,7 +66,7 @@ test('shows a crash report in full without sending it', async () => {
 test.each([
   ['Write with this report', `${GREETING}\n\n${REPORT}`],
   ['Write without the report', GREETING],
-])('"%s" drafts what it says', async (buttonName, expectedDraft) => {
+])('"%s" opens the matching draft', async (buttonName, expectedDraft) => {
   const app = await openSupportAfterCrash(RELEASE_ERROR);
 
   await pressControl('button', buttonName);
@@ -74,7 +74,7 @@ test.each([
   expect(listDrafts(app)).toEqual([expectedDraft]);
 });
 
-test('leaves no trace of an address in the report or the support link', async () => {
+test('omits an address from the report and the support link', async () => {
   const app = await openSupportAfterCrash(
     new RangeError('Invalid pickup: 12 Rainbow Street\n    at Rainbow.js:12:1\nشارع الرينبو'),
   );

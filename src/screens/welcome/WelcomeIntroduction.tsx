@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WelcomeIllustration } from '../../components/illustrations/WelcomeIllustration';
 import { Text } from '../../components/Text';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 
 /** The height of everything on Welcome except the illustration. */
 const FORM_HEIGHT = 560;
@@ -23,7 +24,7 @@ export function WelcomeIntroduction(): ReactElement {
     width * MAX_ILLUSTRATION_HEIGHT_TO_WIDTH_RATIO,
     MAX_ILLUSTRATION_HEIGHT,
   );
-  const headlineVariant = width / fontScale < MIN_HEADLINE_WINDOW_WIDTH ? 'title' : 'headline';
+  const headlineVariant = useIsNarrowWindow(MIN_HEADLINE_WINDOW_WIDTH) ? 'title' : 'headline';
   return (
     <>
       <WelcomeIllustration height={illustrationHeight} />
