@@ -13,7 +13,7 @@ interface WarningBannerProps {
   onPress: () => void;
 }
 
-/** A compact banner, pressed as a whole, for a problem that does not stop accepting. */
+/** A compact banner, pressed as a whole, for a problem other than the current status. */
 export function WarningBanner({ icon, title, message, onPress }: WarningBannerProps): ReactElement {
   const styles = useStyles();
   return (

@@ -31,7 +31,7 @@ export const home: ArabicTranslation<typeof english> = {
     confirm: 'نعم',
     decline: 'لا، شكراً',
   },
-  rule: { fare: 'الأجرة', pickup: 'الوصول للراكب' },
+  rule: { fare: 'الأجرة', pickup: 'وقت الوصول' },
   latestOffers: 'آخر الطلبات',
   seeAll: 'عرض الكل',
   empty: {

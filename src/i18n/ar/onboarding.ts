@@ -37,7 +37,7 @@ export const onboarding: ArabicTranslation<typeof english> = {
     steps: {
       accessibility: {
         title: 'إمكانية الوصول',
-        description: 'لقراءة الطلبات والضغط على «قبول»',
+        description: 'لقراءة الطلبات وقبولها',
         action: 'افتح إعدادات إمكانية الوصول',
       },
       notifications: {

@@ -15,7 +15,7 @@ export const settings: ArabicTranslation<typeof english> = {
     languageLabel: 'لغة الصوت: {{languageName}}',
     languages: { ar: 'العربية', en: 'الإنجليزية' },
     test: 'جرّب الصوت',
-    quietOnSilent: 'بلا صوت على الصامت أو الاهتزاز',
+    quietOnSilent: 'بلا صوت في الصامت أو الاهتزاز',
     spoken: 'هذه رحلة تجريبية. لا تسمع شيئاً؟ ارفع الصوت.',
     muted: 'هاتفك على الصامت أو الاهتزاز، لذلك لن تسمع صوتاً.',
     failed: 'تعذّر تشغيل الصوت. حاول مرة أخرى.',
