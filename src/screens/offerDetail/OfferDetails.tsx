@@ -71,7 +71,7 @@ export function OfferDetails({ offer }: { offer: Offer }): ReactElement {
         {tapLatencyMs !== null && (
           <View style={styles.latency}>
             <Icon name="lightning-bolt" size="small" color="onPrimary" />
-            <Text variant="bodySmall" color="onPrimary">
+            <Text variant="bodySmall" color="onPrimary" style={styles.latencyText}>
               {t('history.detail.tapLatency', { latencyMs: Math.round(tapLatencyMs) })}
             </Text>
           </View>
@@ -104,4 +104,5 @@ const styles = StyleSheet.create({
     gap: spacing.extraSmall,
     marginTop: -spacing.small,
   },
+  latencyText: { flexShrink: 1 },
 });
