@@ -1,6 +1,6 @@
 import { DAY_MS } from '../time';
 
-export const RETENTION_DAYS = 90;
+const RETENTION_DAYS = 90;
 
 /**
  * The time before which records are pruned. The last server time bounds it, so that a phone whose

@@ -1,7 +1,7 @@
 import type { Offer } from '../offer/Offer';
 
 /** Keeps a stored page far below the 2 MB that Android can read in one value. */
-export const MAX_PAGE_SIZE = 100;
+const MAX_PAGE_SIZE = 100;
 
 /**
  * Offers of one UTC day, in arrival order. A list of pages is sorted by `key`. The functions here

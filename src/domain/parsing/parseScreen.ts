@@ -43,6 +43,8 @@ function findCard(
   let startIndex = label.treeNode.textStartIndex;
   let endIndex = startIndex;
   for (let ancestor = label.treeNode.parent; ancestor; ancestor = ancestor.parent) {
+    const addsNoText = ancestor.textStartIndex === startIndex && ancestor.textEndIndex === endIndex;
+    if (addsNoText) continue;
     phrases = [
       ...createPhrases(texts.slice(ancestor.textStartIndex, startIndex), controlLabels),
       ...phrases,
