@@ -16,12 +16,17 @@ export function listOffersBetween(
   pages: HistoryPages,
   startTime: number,
   endTime: number,
+  excludedOfferId: string | null,
 ): Offer[] {
   const start = toIsoString(startTime);
   const end = toIsoString(endTime);
   const offers: Offer[] = [];
   for (const page of listPagesSince(pages, start)) {
-    offers.push(...page.offers.filter(({ receivedAt }) => receivedAt >= start && receivedAt < end));
+    offers.push(
+      ...page.offers.filter(
+        ({ id, receivedAt }) => receivedAt >= start && receivedAt < end && id !== excludedOfferId,
+      ),
+    );
   }
   return offers;
 }

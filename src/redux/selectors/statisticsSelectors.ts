@@ -21,9 +21,7 @@ function selectPeriod(_state: RootState, period: Period): Period {
 const selectPeriodOffers = createBoundedSelector(
   [selectHistoryPages, selectPendingOfferId, selectPeriod, selectTime],
   (pages, pendingOfferId, period, time): Offer[] =>
-    listOffersBetween(pages, getPeriodStart(period, time), getPeriodEnd(time)).filter(
-      ({ id }) => id !== pendingOfferId,
-    ),
+    listOffersBetween(pages, getPeriodStart(period, time), getPeriodEnd(time), pendingOfferId),
 );
 
 export const selectStatistics = createBoundedSelector(
