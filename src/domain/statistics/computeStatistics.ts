@@ -32,18 +32,14 @@ export function summarizeFares(offers: readonly Offer[], currency: Currency): Fa
   };
 }
 
-function countReasons(offers: readonly Offer[]): Statistics['reasonCounts'] {
-  const counts = new Map<Reason, number>();
-  for (const { reason } of offers) {
-    if (reason) counts.set(reason, (counts.get(reason) ?? 0) + 1);
-  }
-  return [...counts]
-    .map(([reason, offerCount]) => ({ reason, offerCount }))
-    .sort((left, right) => right.offerCount - left.offerCount);
-}
-
 export function computeStatistics(offers: readonly Offer[], currency: Currency): Statistics {
-  const acceptedOffers = offers.filter(({ outcome }) => outcome === 'accepted');
+  const acceptedOffers: Offer[] = [];
+  const countsByReason = new Map<Reason, number>();
+  for (const offer of offers) {
+    if (offer.reason) countsByReason.set(offer.reason, (countsByReason.get(offer.reason) ?? 0) + 1);
+    if (offer.outcome === 'accepted') acceptedOffers.push(offer);
+  }
+
   const receivedCount = offers.length;
   const acceptedCount = acceptedOffers.length;
   return {
@@ -51,7 +47,9 @@ export function computeStatistics(offers: readonly Offer[], currency: Currency):
     acceptedCount,
     acceptanceRate:
       receivedCount === 0 ? 0 : Math.round((acceptedCount * 1000) / receivedCount) / 10,
-    reasonCounts: countReasons(offers),
+    reasonCounts: [...countsByReason]
+      .map(([reason, offerCount]) => ({ reason, offerCount }))
+      .sort((left, right) => right.offerCount - left.offerCount),
     ...summarizeFares(acceptedOffers, currency),
   };
 }
