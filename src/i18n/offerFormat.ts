@@ -3,9 +3,11 @@ import { CURRENCIES, type Currency } from '../domain/money';
 import type { OfferFields, Source } from '../domain/offer/Offer';
 import type { DriverApp } from '../services/AccessibilityService';
 
-/** `3.450`: Latin digits and all of the currency's decimals, in both languages. */
+const THOUSANDS_BOUNDARY = /\B(?=(?:\d{3})+\.)/g;
+
+/** `1,203.450`: Latin digits and all of the currency's decimals, in both languages. */
 export function formatAmount(amount: number, currency: Currency): string {
-  return amount.toFixed(CURRENCIES[currency].decimalCount);
+  return amount.toFixed(CURRENCIES[currency].decimalCount).replace(THOUSANDS_BOUNDARY, ',');
 }
 
 /** `3.450 JOD` */

@@ -1,15 +1,14 @@
-import type { Currency } from '../../domain/money';
+import { CURRENCIES, type Currency } from '../../domain/money';
 import type { RuleValues } from '../../domain/rule/Rule';
 import {
   parsePickupLimitInput,
   validateRuleForm,
   type RuleForm,
 } from '../../domain/rule/validateRuleForm';
-import { formatAmount } from '../../i18n/offerFormat';
 
 export function createRuleForm(rule: RuleValues, currency: Currency): RuleForm {
   const formatFare = (fare: number | null): string =>
-    fare === null ? '' : formatAmount(fare, currency);
+    fare === null ? '' : fare.toFixed(CURRENCIES[currency].decimalCount);
   return {
     fareMode: rule.fareMode,
     minFare: formatFare(rule.minFare),
