@@ -4,9 +4,12 @@ import { QUANTITY_VOCABULARY, SPELLING_REWRITES, type Word } from './quantityVoc
 /** An ambiguous number, or a time such as `0:12`, has the value `NaN`. */
 export type Token = Word | { kind: 'number'; value: number };
 
+/** Latin, accented Latin, Cyrillic and Arabic. */
+const LETTER_RANGES = 'a-z\u00E0-\u024F\u0400-\u04FF\u0621-\u06D3';
+const NUMBER_PATTERN = '\\.?\\d+(?:[.,:]\\d+)*';
 /** A number, a word with the dots of an abbreviation, or any other single character. */
-const LEXEME = /\.?\d+(?:[.,:]\d+)*|[a-zà-öø-ɏЀ-ӿء-ۓ][a-zà-öø-ɏЀ-ӿء-ۓ.]*|\S/g;
-const LETTER = /^[a-zà-öø-ɏЀ-ӿء-ۓ]/;
+const LEXEME = new RegExp(`${NUMBER_PATTERN}|[${LETTER_RANGES}][${LETTER_RANGES}.]*|\\S`, 'g');
+const LETTER = new RegExp(`^[${LETTER_RANGES}]`);
 const DIGIT = /\d/;
 const ARABIC_AND_PREFIX = 'و';
 
